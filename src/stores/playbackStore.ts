@@ -1,0 +1,31 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { PlaybackState, Track } from '@/core/model';
+
+export type NowPlaying =
+  | { kind: 'none' }
+  | { kind: 'advertisement'; playerLabel: string }
+  | {
+      kind: 'track';
+      sessionId: string;
+      /** Keeps its identity while the metadata is unchanged. */
+      track: Track;
+      playerLabel: string;
+      artworkUri: string | null;
+      /** The session has been playing at some time since the app first saw it. */
+      hasPlayed: boolean;
+    };
+
+export interface PlaybackStoreState {
+  /** Keeps its identity across polls. */
+  nowPlaying: NowPlaying;
+  /** Replaced by each poll. Null unless `nowPlaying` is a track. */
+  playback: PlaybackState | null;
+}
+
+export function createPlaybackStore(): StoreApi<PlaybackStoreState> {
+  return createStore<PlaybackStoreState>(() => ({ nowPlaying: { kind: 'none' }, playback: null }));
+}
+
+export function selectTrack({ nowPlaying }: PlaybackStoreState): Track | null {
+  return nowPlaying.kind === 'track' ? nowPlaying.track : null;
+}
