@@ -2,7 +2,12 @@ export const spacing = { xxs: 4, xs: 8, s: 12, m: 16, l: 20, xl: 24, xxl: 32 };
 
 export const radii = { tile: 10, input: 14, card: 20, overlay: 24, hero: 28, pill: 999 };
 
-export const sizes = { touchTarget: 48, overlayTouchTarget: 44, rowMinHeight: 60 };
+export const sizes = {
+  touchTarget: 48,
+  overlayTouchTarget: 44,
+  rowMinHeight: 60,
+  contentMaxWidth: 600,
+};
 
 export const opacities = { pressed: 0.72, disabled: 0.42 };
 
