@@ -1,0 +1,4 @@
+export interface TrackNames {
+  title: string;
+  artist: string;
+}
