@@ -1,0 +1,65 @@
+import { Lrc } from 'lrc-kit';
+import type { LyricLine } from './model';
+
+export const LINE_BREAK_PATTERN = /\r\n|[\n\r\u0085\u2028\u2029]/;
+
+// Optional hours, minutes, seconds and an optional fraction. Hours need a fraction to follow,
+// because [01:02:25] means 1 min 2.25 s.
+const TIME = String.raw`(?:(\d{1,2}):(?=\d\d?:\d\d?[.,]\d))?(\d{1,4}) ?[:：.] ?(\d{1,3})(?: ?[.,:：] ?(\d{1,9}))?`;
+const LEADING_TIMESTAMP_PATTERN = new RegExp(String.raw`\s*[[［【] ?${TIME} ?[\]］】]`, 'gy');
+const WORD_TIMESTAMP_PATTERN = new RegExp(String.raw`[<[]${TIME}[>\]]`, 'g');
+const OFFSET_TAG_PATTERN = /^\[ ?offset ?:/i;
+
+/** Reads the timestamps at the start of `line`, and its text without word timestamps. */
+function parseTimedLine(line: string): { timesMs: number[]; text: string } {
+  const matches = [...line.matchAll(LEADING_TIMESTAMP_PATTERN)];
+  if (matches.length === 0) return { timesMs: [], text: line };
+  const standardTags = matches.map(
+    ([, hours = 0, minutes, seconds = 0, fraction = 0]) =>
+      `[${Number(hours) * 60 + Number(minutes)}:${seconds}.${fraction}]`,
+  );
+  // lrc-kit receives the tags only: it would copy the text once for each of them.
+  const { lyrics } = Lrc.parse(standardTags.join(''), { enhanced: false });
+  const textStart = matches.reduce((length, [tag]) => length + tag.length, 0);
+  return {
+    timesMs: lyrics.map(({ timestamp }) => Math.round(timestamp * 1000)),
+    text: line.slice(textStart).replace(WORD_TIMESTAMP_PATTERN, '').replace(/\s+/g, ' ').trim(),
+  };
+}
+
+/** A positive offset makes every line earlier. */
+function readOffsetMs(sourceLines: readonly string[]): number {
+  const offsetTag = sourceLines.find((line) => OFFSET_TAG_PATTERN.test(line)) ?? '';
+  const offsetMs = parseInt(Lrc.parse(offsetTag.toLowerCase()).info.offset ?? '', 10);
+  return Number.isSafeInteger(offsetMs) ? offsetMs : 0;
+}
+
+function joinTexts(earlierText: string | undefined, text: string): string {
+  if (!earlierText || earlierText === text) return text;
+  return text === '' ? earlierText : `${earlierText}\n${text}`;
+}
+
+/**
+ * Returns the timed lines of an .lrc file in time order, or an empty array when it has none.
+ * Texts that share a timestamp are joined with a line break, in file order.
+ */
+export function parseLrc(text: string): LyricLine[] {
+  const sourceLines = text
+    .split(LINE_BREAK_PATTERN)
+    .map((line) => line.trim().replace(/\s+/g, ' '))
+    .filter((line) => line !== '');
+  const textsByTimeMs = new Map<number, string>();
+  for (const { timesMs, text: lineText } of sourceLines.map(parseTimedLine)) {
+    for (const timeMs of timesMs) {
+      textsByTimeMs.set(timeMs, joinTexts(textsByTimeMs.get(timeMs), lineText));
+    }
+  }
+  const offsetMs = readOffsetMs(sourceLines);
+  return [...textsByTimeMs]
+    .sort(([firstTimeMs], [secondTimeMs]) => firstTimeMs - secondTimeMs)
+    .map(([timeMs, lineText], index) => ({
+      index,
+      timeMs: Math.max(0, timeMs - offsetMs),
+      text: lineText,
+    }));
+}

@@ -1,0 +1,28 @@
+import { findBestMatch, type LyricsQuery } from '@/core/matchResults';
+import { splitArtistNames } from '@/core/metadata/artistRules';
+import type { LyricsResult } from '@/core/model';
+import type { LyricsClient, SourceResponse } from './lyricsClientTypes';
+
+async function searchForMatch(
+  client: LyricsClient,
+  baseUrl: string,
+  query: LyricsQuery,
+): Promise<SourceResponse<LyricsResult>> {
+  const response = await client.search(baseUrl, query);
+  if (response.status !== 'succeeded') return response;
+  const match = findBestMatch(response.value, query);
+  return match === null ? { status: 'not-found' } : { status: 'succeeded', value: match };
+}
+
+/** Finds the result that matches `query`. A miss for a list of artists is retried with the first. */
+export async function findLyrics(
+  client: LyricsClient,
+  baseUrl: string,
+  query: LyricsQuery,
+): Promise<SourceResponse<LyricsResult>> {
+  const response = await searchForMatch(client, baseUrl, query);
+  const [firstName, ...otherNames] = splitArtistNames(query.artist);
+  const isArtistList = firstName !== undefined && otherNames.length > 0;
+  if (response.status !== 'not-found' || !isArtistList) return response;
+  return searchForMatch(client, baseUrl, { ...query, artist: firstName });
+}
