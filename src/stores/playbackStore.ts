@@ -3,10 +3,9 @@ import type { PlaybackState, Track } from '@/core/model';
 
 export type NowPlaying =
   | { kind: 'none' }
-  | { kind: 'advertisement'; playerLabel: string }
+  | { kind: 'advertisement'; playerLabel: string; isPlaying: boolean }
   | {
       kind: 'track';
-      sessionId: string;
       /** Keeps its identity while the metadata is unchanged. */
       track: Track;
       playerLabel: string;
@@ -28,4 +27,9 @@ export function createPlaybackStore(): StoreApi<PlaybackStoreState> {
 
 export function selectTrack({ nowPlaying }: PlaybackStoreState): Track | null {
   return nowPlaying.kind === 'track' ? nowPlaying.track : null;
+}
+
+/** True for a track or an advertisement, while buffering too. */
+export function selectIsPlaying({ nowPlaying, playback }: PlaybackStoreState): boolean {
+  return nowPlaying.kind === 'advertisement' ? nowPlaying.isPlaying : playback?.playing === true;
 }

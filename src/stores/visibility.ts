@@ -1,4 +1,5 @@
 import type { Stores } from './createStores';
+import { subscribeToValue } from './subscribeToValue';
 
 /** True while Home or the overlay is on screen. Timers and automatic requests depend on it. */
 export function isLyricsViewVisible(stores: Stores): boolean {
@@ -12,14 +13,9 @@ export function subscribeToVisibility(
   stores: Stores,
   listener: (isVisible: boolean) => void,
 ): void {
-  let wasVisible = isLyricsViewVisible(stores);
-  function notifyOnChange(): void {
-    const isVisible = isLyricsViewVisible(stores);
-    if (isVisible === wasVisible) return;
-    wasVisible = isVisible;
-    listener(isVisible);
-  }
-  stores.device.subscribe(notifyOnChange);
-  stores.navigation.subscribe(notifyOnChange);
-  stores.overlay.subscribe(notifyOnChange);
+  subscribeToValue(
+    [stores.device, stores.navigation, stores.overlay],
+    () => isLyricsViewVisible(stores),
+    listener,
+  );
 }

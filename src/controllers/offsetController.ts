@@ -1,0 +1,66 @@
+import { clampNumber } from '@/core/clampNumber';
+import type { Track } from '@/core/model';
+import { OFFSET_RANGE_MS } from '@/core/settings';
+import type { Preferences } from '@/services/storage/storageTypes';
+import type { Stores } from '@/stores/createStores';
+import { selectTrack } from '@/stores/playbackStore';
+import { subscribeToValue } from '@/stores/subscribeToValue';
+import type { OffsetController, ToastController } from './controllerTypes';
+
+interface Options {
+  stores: Stores;
+  preferences: Preferences;
+  toast: ToastController;
+}
+
+/** Loads and saves the current track's offset. */
+export function createOffsetController({ stores, preferences, toast }: Options): OffsetController {
+  let offsetLoad = Promise.resolve();
+
+  function getTrack(): Track | null {
+    return selectTrack(stores.playback.getState());
+  }
+
+  async function loadOffset(trackId: string | undefined): Promise<void> {
+    stores.sync.setState({ trackOffsetMs: 0 });
+    if (trackId === undefined) return;
+    try {
+      const trackOffsetMs = await preferences.readTrackOffset(trackId);
+      if (getTrack()?.id === trackId) stores.sync.setState({ trackOffsetMs });
+    } catch {
+      toast.showToast("Couldn't read the timing saved for this song.");
+    }
+  }
+
+  async function updateOffset(computeOffset: (offsetMs: number) => number): Promise<void> {
+    const track = getTrack();
+    await offsetLoad;
+    if (track === null || getTrack()?.id !== track.id) return;
+
+    const requestedOffsetMs = computeOffset(stores.sync.getState().trackOffsetMs);
+    const trackOffsetMs = clampNumber(requestedOffsetMs, OFFSET_RANGE_MS.min, OFFSET_RANGE_MS.max);
+    stores.sync.setState({ trackOffsetMs });
+    try {
+      await preferences.writeTrackOffset(track, trackOffsetMs);
+    } catch {
+      toast.showToast("Couldn't save the timing for this song.", 'overlay');
+    }
+  }
+
+  subscribeToValue(
+    [stores.playback],
+    () => getTrack()?.id,
+    (trackId) => {
+      offsetLoad = loadOffset(trackId);
+    },
+  );
+
+  return {
+    adjustTrackOffset: (deltaMs) => {
+      void updateOffset((offsetMs) => offsetMs + deltaMs);
+    },
+    resetTrackOffset: () => {
+      void updateOffset(() => 0);
+    },
+  };
+}
