@@ -1,0 +1,42 @@
+import { useCallback, useLayoutEffect } from 'react';
+import type { ViewStyle } from 'react-native';
+import {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type AnimatedStyle,
+} from 'react-native-reanimated';
+
+const FADE_DURATION_MS = 280;
+
+interface FadeIn {
+  fadeStyle: AnimatedStyle<ViewStyle>;
+  /** A worklet that can be called from either thread. */
+  restartFade: () => void;
+}
+
+/** Fades a view in when it mounts and whenever `content` changes identity. */
+export function useFadeIn(content: unknown): FadeIn {
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  const restartFade = useCallback(() => {
+    'worklet';
+    opacity.set(0);
+    opacity.set(
+      withTiming(1, {
+        duration: FADE_DURATION_MS,
+        easing: Easing.inOut(Easing.quad),
+        reduceMotion: ReduceMotion.Never,
+      }),
+    );
+  }, [opacity]);
+
+  useLayoutEffect(() => {
+    restartFade();
+  }, [restartFade, content]);
+
+  return { fadeStyle, restartFade };
+}
