@@ -22,6 +22,10 @@ export interface SimulatedTranslator extends Translator {
   translationGate: ResponseGate;
 }
 
+export function prefixLine(line: string, target: string): string {
+  return `[${target}] ${line}`;
+}
+
 /** ML Kit's model handling around `engine`. A download stays pending without a usable network. */
 export function createSimulatedTranslator(
   device: FakeDevice,
