@@ -4,6 +4,7 @@ import type { SecureStorage } from '@/services/dependencies/secureStorage';
 import type { Preferences } from '@/services/storage/storageTypes';
 import type { Stores } from '@/stores/createStores';
 import type { PurchaseStatus } from '@/stores/entitlementStore';
+import { subscribeToValue } from '@/stores/subscribeToValue';
 import type {
   EntitlementController,
   NavigationController,
@@ -134,9 +135,13 @@ export function createEntitlementController(
       if (!rollerUnlocked && stores.settings.getState().mode === 'roller') {
         settings.saveSettings({ mode: 'list' });
       }
-      stores.device.subscribe((device, previous) => {
-        if (device.isActivityVisible && !previous.isActivityVisible) void verifyEntitlement();
-      });
+      subscribeToValue(
+        [stores.device],
+        () => stores.device.getState().isActivityVisible,
+        (isActivityVisible) => {
+          if (isActivityVisible) void verifyEntitlement();
+        },
+      );
       void verifyEntitlement();
     },
     chooseMode(mode) {

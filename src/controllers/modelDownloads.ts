@@ -1,6 +1,8 @@
 import { LANGUAGES } from '@/core/languages';
+import type { DeviceState } from '@/services/dependencies/device';
 import type { Translator } from '@/services/dependencies/translator';
 import type { Stores } from '@/stores/createStores';
+import { subscribeToValue } from '@/stores/subscribeToValue';
 import { selectModelStatus, type ModelStatus } from '@/stores/translationStore';
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
@@ -26,6 +28,9 @@ export function createModelDownloads(stores: Stores, translator: Translator): Mo
   const attempts = new Map<string, DownloadAttempt>();
   const userRequestedLanguages = new Set<string>();
   let lyricsLanguages: string[] = [];
+
+  const getNetwork = (): DeviceState['network'] => stores.device.getState().network;
+  const getWifiRequirement = (): boolean => stores.settings.getState().isWifiRequiredForDownload;
 
   function getStatus(language: string): ModelStatus {
     return selectModelStatus(stores.translation.getState(), language);
@@ -65,8 +70,7 @@ export function createModelDownloads(stores: Stores, translator: Translator): Mo
   }
 
   function isNetworkSuitable(isWifiRequired: boolean): boolean {
-    const { network } = stores.device.getState();
-    return isWifiRequired ? network === 'wifi' : network !== 'none';
+    return isWifiRequired ? getNetwork() === 'wifi' : getNetwork() !== 'none';
   }
 
   function updateDownload(language: string): void {
@@ -76,7 +80,7 @@ export function createModelDownloads(stores: Stores, translator: Translator): Mo
     discardAttempt(language);
 
     const isRequested = userRequestedLanguages.has(language) || lyricsLanguages.includes(language);
-    const isWifiRequired = stores.settings.getState().isWifiRequiredForDownload;
+    const isWifiRequired = getWifiRequirement();
     if (!isRequested) setStatus(language, 'not-downloaded');
     else if (isNetworkSuitable(isWifiRequired)) startAttempt(language, isWifiRequired);
     else setStatus(language, isWifiRequired ? 'waiting-for-wifi' : 'failed');
@@ -88,14 +92,8 @@ export function createModelDownloads(stores: Stores, translator: Translator): Mo
     );
   }
 
-  stores.device.subscribe((device, previous) => {
-    if (device.network !== previous.network) updateAllDownloads();
-  });
-  stores.settings.subscribe((settings, previous) => {
-    if (settings.isWifiRequiredForDownload !== previous.isWifiRequiredForDownload) {
-      updateAllDownloads();
-    }
-  });
+  subscribeToValue([stores.device], getNetwork, updateAllDownloads);
+  subscribeToValue([stores.settings], getWifiRequirement, updateAllDownloads);
 
   return {
     async loadStatuses() {

@@ -6,7 +6,12 @@ import type { Translator } from '@/services/dependencies/translator';
 import type { LyricsCache } from '@/services/storage/storageTypes';
 import type { Stores } from '@/stores/createStores';
 import { selectEntry } from '@/stores/lyricsStore';
-import { selectModelStatus, type LyricsTranslation } from '@/stores/translationStore';
+import { subscribeToValue } from '@/stores/subscribeToValue';
+import {
+  selectModelStatus,
+  type LyricsTranslation,
+  type ModelStatus,
+} from '@/stores/translationStore';
 import type { SettingsController, TranslationController } from './controllerTypes';
 import { createModelDownloads } from './modelDownloads';
 
@@ -23,6 +28,12 @@ interface TranslationJob {
   target: string;
   /** The source language while the job waits for its models, else null. */
   pendingSource: string | null;
+}
+
+function summarizeModelStatuses(statuses: ModelStatus[]): LyricsTranslation {
+  if (statuses.includes('failed')) return { status: 'unavailable' };
+  if (statuses.includes('waiting-for-wifi')) return { status: 'waiting-for-wifi' };
+  return { status: 'preparing' };
 }
 
 export function createTranslationController({
@@ -58,12 +69,7 @@ export function createTranslationController({
     const statuses = [source, job.target].map((language) =>
       selectModelStatus(stores.translation.getState(), language),
     );
-
-    if (statuses.includes('failed')) publishResult(job, { status: 'unavailable' });
-    else if (statuses.includes('waiting-for-wifi')) {
-      publishResult(job, { status: 'waiting-for-wifi' });
-    } else publishResult(job, { status: 'preparing' });
-
+    publishResult(job, summarizeModelStatuses(statuses));
     if (statuses.some((status) => status !== 'downloaded')) return;
     job.pendingSource = null;
     translateEntry(job, source).catch(() => {
@@ -127,9 +133,11 @@ export function createTranslationController({
   stores.settings.subscribe(updateJob);
   stores.overlay.subscribe(updateJob);
   stores.device.subscribe(updateJob);
-  stores.translation.subscribe((state, previous) => {
-    if (state.modelStatuses !== previous.modelStatuses) followModelStatuses();
-  });
+  subscribeToValue(
+    [stores.translation],
+    () => stores.translation.getState().modelStatuses,
+    followModelStatuses,
+  );
 
   return {
     toggleTranslation() {
