@@ -1,0 +1,5 @@
+import type { Scenarios } from '../preview/scenario';
+
+export const scenarios: Scenarios = {
+  default: {},
+};
