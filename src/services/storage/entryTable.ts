@@ -17,6 +17,8 @@ export interface EntryTable {
   ) => Promise<StoredSummary>;
   removeEntry: (rows: KeyValueStorage, row: SummaryRow) => Promise<void>;
   removeAllEntries: (rows: KeyValueStorage) => Promise<void>;
+  /** Removes rows that their summary no longer names. */
+  removeContentRows: (rows: KeyValueStorage, keys: string[]) => Promise<void>;
   /** Removes every row that no valid summary names. Requires the complete index. */
   removeOrphanRows: (rows: KeyValueStorage) => Promise<void>;
 }
@@ -28,6 +30,8 @@ function isSummaryKey(key: string): boolean {
 export function createEntryTable({ runTask }: Database, onChange: () => void): EntryTable {
   const index = createSummaryIndex();
   let indexLoad: Promise<void> | null = null;
+  // True at the start, and after each change that takes several calls and can be interrupted.
+  let mayHaveOrphanRows = true;
 
   // Each batch is its own task, so a cache hit waits for one batch at most.
   async function readAllSummaries(): Promise<void> {
@@ -45,6 +49,11 @@ export function createEntryTable({ runTask }: Database, onChange: () => void): E
 
   return {
     index,
+
+    removeContentRows(rows, keys) {
+      mayHaveOrphanRows = true;
+      return rows.removeMany(keys);
+    },
 
     loadIndex() {
       indexLoad ??= readAllSummaries().catch((error: unknown) => {
@@ -71,6 +80,7 @@ export function createEntryTable({ runTask }: Database, onChange: () => void): E
 
     // Summaries go first, so that an interruption leaves no listed entry without its lyrics.
     async removeAllEntries(rows) {
+      mayHaveOrphanRows = true;
       const keys = await rows.getAllKeys();
       for (const batch of splitIntoBatches(keys.filter(isSummaryKey))) {
         await rows.removeMany(batch);
@@ -81,9 +91,11 @@ export function createEntryTable({ runTask }: Database, onChange: () => void): E
     },
 
     async removeOrphanRows(rows) {
+      if (!mayHaveOrphanRows) return;
       const entryKeys = new Set(index.getSortedSummaries().flatMap(({ row }) => getEntryKeys(row)));
       const keys = await rows.getAllKeys();
       await rows.removeMany(keys.filter((key) => !entryKeys.has(key)));
+      mayHaveOrphanRows = false;
     },
   };
 }

@@ -27,7 +27,6 @@ export function createLyricsCache(
   const table = createEntryTable(database, () => {
     for (const listener of listeners) listener();
   });
-  let hasRemovedOrphanRows = false;
 
   // Follows a write, because no transaction spans both and a failed write must not cost an entry.
   async function enforceSizeLimit(): Promise<void> {
@@ -37,8 +36,7 @@ export function createLyricsCache(
       for (const { row } of selectEvictions(table.index.getSortedSummaries(), excessBytes)) {
         await table.removeEntry(rows, row);
       }
-      if (!hasRemovedOrphanRows) await table.removeOrphanRows(rows);
-      hasRemovedOrphanRows = true;
+      await table.removeOrphanRows(rows);
     });
   }
 
@@ -67,7 +65,8 @@ export function createLyricsCache(
     const { sizeBytes } = await table.writeRows(rows, row, {
       [getLyricsKey(track.id)]: lyricsJson,
     });
-    if (previous && !isTextUnchanged) await rows.removeMany(getTranslationKeys(previous.row));
+    const outdatedKeys = previous && !isTextUnchanged ? getTranslationKeys(previous.row) : [];
+    if (outdatedKeys.length > 0) await table.removeContentRows(rows, outdatedKeys);
     return { ...entry, language: row.language, sizeBytes };
   }
 
