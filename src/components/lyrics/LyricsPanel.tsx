@@ -5,10 +5,10 @@ import { useApp } from '@/hooks/useApp';
 import { applyAlpha } from '@/theme/colors';
 import { radii } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
+import { getBorderColor } from './lyricsAppearance';
 
 const MAX_FADE_LENGTH = 40;
 const MAX_FADE_SHARE = 0.16;
-const BORDER_ALPHA = 0.12;
 
 /** The space above and below the lyrics, in dp. */
 interface PanelInsets {
@@ -79,13 +79,7 @@ export function LyricsPanel(props: LyricsPanelProps): ReactElement {
       </View>
       {hasFadedEdges && <FadeLayer layer="scrimAlpha" {...fadeProps} />}
       {props.controls}
-      <View
-        style={[
-          styles.layer,
-          styles.border,
-          { borderColor: applyAlpha(colors.textPrimary, BORDER_ALPHA) },
-        ]}
-      />
+      <View style={[styles.layer, styles.border, { borderColor: getBorderColor(colors) }]} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { applyAlpha, type Colors } from '@/theme/colors';
 
 const MAX_TRANSPARENCY_WITHOUT_BACKING = 15;
 const BACKING_ALPHA = 0.85;
+const BORDER_ALPHA = 0.12;
 
 // For the list and for plain lyrics.
 export const LIST_TRANSLATION_SCALE = 0.78;
@@ -31,6 +32,10 @@ export function isBackingRequired(transparency: number): boolean {
 
 export function getBackingColor(colors: Colors): string {
   return applyAlpha(colors.overlayBackground, BACKING_ALPHA);
+}
+
+export function getBorderColor(colors: Colors): string {
+  return applyAlpha(colors.textPrimary, BORDER_ALPHA);
 }
 
 export function getTextShadow(colors: Colors): TextStyle {

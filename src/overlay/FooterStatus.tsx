@@ -1,0 +1,98 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { useApp } from '@/hooks/useApp';
+import { useAppStore } from '@/hooks/useAppStore';
+import type { LyricsTranslation } from '@/stores/translationStore';
+import { opacities, sizes } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+import { ControlGroup } from './ControlGroup';
+import { MAX_FONT_SCALE } from './overlayMetrics';
+import type { OverlayContent } from './useOverlayContent';
+
+const OFFLINE_TEXT = 'Offline-cached';
+const ICON_SIZE = 14;
+
+const TRANSLATION_TEXTS: Record<LyricsTranslation['status'], string | null> = {
+  inactive: null,
+  preparing: 'Preparing translation…',
+  'waiting-for-wifi': 'Waiting for Wi-Fi to translate',
+  ready: 'Translated by Google',
+  'same-language': 'Already in your language',
+  'unsupported-language': "Can't translate this language",
+  unavailable: 'Translation unavailable',
+};
+
+function getContentText(content: OverlayContent): string | null {
+  if (content.kind === 'searching') return 'Searching…';
+  if (content.kind !== 'plain') return null;
+  return content.entry.synced
+    ? "This player doesn't share its position"
+    : 'These lyrics are not timed';
+}
+
+/** One message: about the translation, else about the content, else that the phone is offline. */
+export function FooterStatus({ content }: { content: OverlayContent }): ReactElement | null {
+  const { colors } = useTheme();
+  const { retryTranslation } = useApp().controllers.translation;
+  const translationStatus = useAppStore('translation', (state) => state.translation.status);
+  const isOffline = useAppStore('device', (device) => device.network === 'none');
+  const isOfflineCached = isOffline && 'entry' in content;
+  const message = TRANSLATION_TEXTS[translationStatus] ?? getContentText(content);
+  if (message === null && !isOfflineCached) return null;
+
+  const status = (
+    <>
+      {isOfflineCached && (
+        <View accessible={message !== null} role="img" aria-label={OFFLINE_TEXT}>
+          <CloudOff size={ICON_SIZE} color={colors.textSecondary} />
+        </View>
+      )}
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        aria-live="polite"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.text}
+      >
+        {message ?? OFFLINE_TEXT}
+      </AppText>
+    </>
+  );
+
+  return (
+    <ControlGroup style={styles.group}>
+      {translationStatus === 'unavailable' ? (
+        <Pressable
+          role="button"
+          aria-label="Translation unavailable. Retry"
+          onPress={retryTranslation}
+          style={({ pressed }) => [styles.status, pressed && { opacity: opacities.pressed }]}
+        >
+          {status}
+          <View>
+            <RotateCw size={ICON_SIZE} color={colors.accentText} />
+          </View>
+        </Pressable>
+      ) : (
+        <View style={styles.status}>{status}</View>
+      )}
+    </ControlGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexShrink: 1 },
+  status: {
+    height: sizes.overlayTouchTarget,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+  },
+  text: { flexShrink: 1, lineHeight: 14 },
+});

@@ -1,0 +1,21 @@
+import type { LyricsEntry } from '@/core/model';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useLyricsNotice, type LyricsNotice } from '@/hooks/useLyricsNotice';
+import { selectEntry } from '@/stores/lyricsStore';
+
+export type OverlayContent =
+  | { kind: 'notice'; notice: LyricsNotice }
+  | { kind: 'searching' }
+  /** `plain` includes synced lyrics whose player reports no position. */
+  | { kind: 'plain' | 'synced'; entry: LyricsEntry };
+
+/** Decides what the overlay shows. It does not change with the active line. */
+export function useOverlayContent(): OverlayContent {
+  const notice = useLyricsNotice();
+  const entry = useAppStore('lyrics', selectEntry);
+  const isPositionUnknown = useAppStore('playback', (state) => state.playback?.positionMs === null);
+
+  if (notice !== null) return { kind: 'notice', notice };
+  if (entry === null) return { kind: 'searching' };
+  return { kind: entry.synced && !isPositionUnknown ? 'synced' : 'plain', entry };
+}
