@@ -17,6 +17,7 @@ import { PremiumScreen } from '@/screens/premium/PremiumScreen';
 import { PrivacyScreen } from '@/screens/privacy/PrivacyScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { hasAllPermissions } from '@/stores/hasAllPermissions';
 import type { ScreenParams } from '@/stores/navigationStore';
 import { useTheme } from '@/theme/useTheme';
 import { getRoutesForRequest } from './getRoutesForRequest';
@@ -30,7 +31,7 @@ export function AppNavigator(): ReactElement {
   const requestedScreen = useAppStore('navigation', (state) => state.requestedScreen);
   const [isReady, setIsReady] = useState(false);
   const [initialRouteName] = useState<'Home' | 'Onboarding'>(() =>
-    Object.values(stores.permissions.getState()).every(Boolean) ? 'Home' : 'Onboarding',
+    hasAllPermissions(stores.permissions.getState()) ? 'Home' : 'Onboarding',
   );
 
   const theme = useMemo(() => {

@@ -12,16 +12,22 @@ const TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 interface SlideUpViewProps extends ViewProps {
   /** In dp. */
   distance: number;
+  initialOpacity?: number;
 }
 
 /** Fades in and slides up once, when it mounts. With reduced motion it appears at once. */
-export function SlideUpView({ distance, style, ...viewProps }: SlideUpViewProps): ReactElement {
+export function SlideUpView({
+  distance,
+  initialOpacity = 0,
+  style,
+  ...viewProps
+}: SlideUpViewProps): ReactElement {
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(withTiming(1, TIMING));
   }, [progress]);
   const entranceStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
+    opacity: initialOpacity + (1 - initialOpacity) * progress.get(),
     transform: [{ translateY: (1 - progress.get()) * distance }],
   }));
   return <Animated.View {...viewProps} style={[style, entranceStyle]} />;

@@ -1,10 +1,12 @@
 import Slider from '@react-native-community/slider';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyAlpha } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 
 const TRACK_ALPHA = 0.3;
 
@@ -14,6 +16,8 @@ interface SliderRowProps {
   valueText: string;
   range: { min: number; max: number };
   step: number;
+  /** Adds a button that commits this value, where a drag can hardly hit it. */
+  resetValue?: number;
   /** Called for each step of a drag. */
   onPreview: (value: number) => void;
   /** Called once on release, and for each step made with a screen reader or a keyboard. */
@@ -26,6 +30,7 @@ export function SliderRow({
   valueText,
   range,
   step,
+  resetValue,
   onPreview,
   onCommit,
 }: SliderRowProps): ReactElement {
@@ -39,29 +44,44 @@ export function SliderRow({
           {valueText}
         </AppText>
       </View>
-      <Slider
-        accessibilityLabel={`${title}, ${valueText}`}
-        value={value}
-        minimumValue={range.min}
-        maximumValue={range.max}
-        step={step}
-        thumbSize={20}
-        thumbTintColor={colors.accent}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={applyAlpha(colors.textSecondary, TRACK_ALPHA)}
-        style={styles.slider}
-        onSlidingStart={() => {
-          isDragging.current = true;
-        }}
-        onValueChange={(newValue) => {
-          if (isDragging.current) onPreview(newValue);
-          else if (newValue !== value) onCommit(newValue);
-        }}
-        onSlidingComplete={(newValue) => {
-          isDragging.current = false;
-          onCommit(newValue);
-        }}
-      />
+      <View style={styles.controls}>
+        <Slider
+          accessibilityLabel={`${title}, ${valueText}`}
+          value={value}
+          minimumValue={range.min}
+          maximumValue={range.max}
+          step={step}
+          thumbSize={20}
+          thumbTintColor={colors.accent}
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={applyAlpha(colors.textSecondary, TRACK_ALPHA)}
+          style={styles.slider}
+          onSlidingStart={() => {
+            isDragging.current = true;
+          }}
+          onValueChange={(newValue) => {
+            if (isDragging.current) onPreview(newValue);
+            else if (newValue !== value) onCommit(newValue);
+          }}
+          onSlidingComplete={(newValue) => {
+            isDragging.current = false;
+            onCommit(newValue);
+          }}
+        />
+        {resetValue !== undefined && (
+          <View style={styles.resetButton}>
+            <IconButton
+              icon={RotateCcw}
+              label={`Reset ${title}`}
+              color="textSecondary"
+              isDisabled={value === resetValue}
+              onPress={() => {
+                onCommit(resetValue);
+              }}
+            />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -76,5 +96,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.s,
   },
   value: { fontVariant: ['tabular-nums'] },
-  slider: { height: sizes.touchTarget, marginTop: -spacing.xs },
+  controls: { flexDirection: 'row', marginTop: -spacing.xs },
+  slider: { flex: 1, height: sizes.touchTarget },
+  resetButton: { marginEnd: -spacing.s },
 });
