@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { useApp } from '@/hooks/useApp';
+import { applyAlpha } from '@/theme/colors';
+import { getCoverGradient } from '@/theme/coverGradients';
+import { useTheme } from '@/theme/useTheme';
+import { COVER_SCRIM_ALPHAS, COVER_SCRIM_LOCATIONS } from './coverScrim';
+
+const BLUR_RADIUS = 40;
+
+interface CoverBackdropProps {
+  trackId: string;
+  artworkUri: string | null;
+}
+
+/** Fills its parent with the blurred cover, or the track's gradient, under a scrim. */
+export function CoverBackdrop({ trackId, artworkUri }: CoverBackdropProps): ReactElement {
+  const { LinearGradient } = useApp();
+  const { colors, isDark } = useTheme();
+  const { header, body, footer } = COVER_SCRIM_ALPHAS[isDark ? 'dark' : 'light'];
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <View style={styles.cover}>
+        <LinearGradient
+          colors={getCoverGradient(trackId)}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 1 }}
+          style={StyleSheet.absoluteFill}
+        />
+        {artworkUri !== null && (
+          <Image source={{ uri: artworkUri }} blurRadius={BLUR_RADIUS} style={styles.image} />
+        )}
+      </View>
+      <LinearGradient
+        colors={[header, body, footer].map((alpha) => applyAlpha(colors.surface, alpha))}
+        locations={COVER_SCRIM_LOCATIONS}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The scrim washes the colours out, and the filter compensates.
+  cover: { flex: 1, filter: 'saturate(1.6)' },
+  // A blur fades at its edges, so they lie outside the card.
+  image: { flex: 1, transform: [{ scale: 1.4 }] },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { SkeletonBar } from '@/components/ui/SkeletonBar';
+import { StateView } from '@/components/ui/StateView';
+import { getLyricsTexts } from '@/core/lyricsEntry';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useLyricsNotice } from '@/hooks/useLyricsNotice';
+import { selectEntry } from '@/stores/lyricsStore';
+import { spacing } from '@/theme/tokens';
+import { LiveLines } from './LiveLines';
+
+const PLAIN_LINE_COUNT = 4;
+
+/** A few lines of the current track's lyrics, or the reason why there are none. */
+export function LyricsExcerpt(): ReactElement {
+  const notice = useLyricsNotice();
+  const entry = useAppStore('lyrics', selectEntry);
+
+  if (notice !== null) return <StateView {...notice} isCompact />;
+  if (entry === null) {
+    return (
+      <View style={styles.skeleton}>
+        <SkeletonBar width="58%" height={14} />
+        <SkeletonBar width="86%" height={22} />
+        <SkeletonBar width="66%" height={14} />
+        <SkeletonBar width="48%" height={14} />
+      </View>
+    );
+  }
+  if (entry.synced) return <LiveLines lines={entry.lines} />;
+
+  const texts = getLyricsTexts(entry).filter((text) => text.trim() !== '');
+  return (
+    <View accessible style={styles.plainLines}>
+      {texts.slice(0, PLAIN_LINE_COUNT).map((text, index) => (
+        <AppText key={index} variant="heading" numberOfLines={1} style={styles.plainLine}>
+          {text}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: 18 },
+  plainLines: { gap: spacing.xs },
+  plainLine: { fontWeight: '500' },
+});

@@ -1,0 +1,68 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Pause from 'lucide-react-native/icons/pause';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { GeneratedCover, getCoverRadius } from '@/components/ui/GeneratedCover';
+import type { Track } from '@/core/model';
+import { useAppStore } from '@/hooks/useAppStore';
+import type { PlaybackStoreState } from '@/stores/playbackStore';
+import { spacing } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+
+const COVER_SIZE = 84;
+
+const PLAYBACK_ICONS = { Playing: AudioLines, Buffering: Hourglass, Paused: Pause };
+
+function selectPlaybackLabel({ playback }: PlaybackStoreState): keyof typeof PLAYBACK_ICONS {
+  if (!playback?.playing) return 'Paused';
+  return playback.rate === 0 ? 'Buffering' : 'Playing';
+}
+
+interface TrackHeaderProps {
+  track: Track;
+  playerLabel: string;
+  artworkUri: string | null;
+}
+
+export function TrackHeader({ track, playerLabel, artworkUri }: TrackHeaderProps): ReactElement {
+  const { colors } = useTheme();
+  const playbackLabel = useAppStore('playback', selectPlaybackLabel);
+  const PlaybackIcon = PLAYBACK_ICONS[playbackLabel];
+  return (
+    <View accessible style={styles.header}>
+      <View>
+        <GeneratedCover id={track.id} title={track.title} size={COVER_SIZE} />
+        {artworkUri !== null && <Image source={{ uri: artworkUri }} style={styles.artwork} />}
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="title" numberOfLines={2} style={styles.title}>
+          {track.title || 'Untitled'}
+        </AppText>
+        <AppText numberOfLines={1}>{track.artist || 'Unknown artist'}</AppText>
+        <View style={styles.player}>
+          <PlaybackIcon size={14} color={colors.accentText} />
+          <AppText variant="detail" numberOfLines={1} style={styles.playerText}>
+            {playbackLabel} in {playerLabel}
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The minimum height fits a title of two lines.
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.m, minHeight: 92 },
+  artwork: {
+    position: 'absolute',
+    width: COVER_SIZE,
+    height: COVER_SIZE,
+    borderRadius: getCoverRadius(COVER_SIZE),
+  },
+  texts: { flex: 1 },
+  title: { lineHeight: 24 },
+  player: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: spacing.xxs },
+  playerText: { flex: 1 },
+});

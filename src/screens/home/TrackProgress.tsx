@@ -1,0 +1,59 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { formatDuration } from '@/core/formatDuration';
+import { computePosition } from '@/core/position';
+import { useApp } from '@/hooks/useApp';
+import type { PlaybackStoreState } from '@/stores/playbackStore';
+import { spacing } from '@/theme/tokens';
+
+const UNKNOWN_TIME_TEXT = '–:––';
+
+function readPosition({ playback }: PlaybackStoreState): number | null {
+  return playback && computePosition(playback, Date.now());
+}
+
+function formatTime(timeMs: number | null): string {
+  return timeMs === null ? UNKNOWN_TIME_TEXT : formatDuration(timeMs);
+}
+
+/** Updates with each poll of the player. */
+export function TrackProgress({ durationMs }: { durationMs: number | null }): ReactElement {
+  const { playback } = useApp().stores;
+  const [polledPositionMs, setPolledPositionMs] = useState(() => readPosition(playback.getState()));
+  useEffect(
+    () =>
+      playback.subscribe((state) => {
+        setPolledPositionMs(readPosition(state));
+      }),
+    [playback],
+  );
+
+  const positionMs =
+    polledPositionMs === null ? null : Math.min(polledPositionMs, durationMs ?? Infinity);
+  return (
+    <View style={styles.progress}>
+      <ProgressBar
+        label="Song position"
+        fraction={positionMs !== null && durationMs ? positionMs / durationMs : 0}
+        color="textPrimary"
+        height={3}
+      />
+      <View style={styles.times}>
+        <AppText variant="caption" color="textSecondary" style={styles.time}>
+          {formatTime(positionMs)}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" style={styles.time}>
+          {formatTime(durationMs)}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: spacing.xs },
+  times: { flexDirection: 'row', justifyContent: 'space-between' },
+  time: { fontVariant: ['tabular-nums'] },
+});
