@@ -59,19 +59,27 @@ function computeScaledHeight(layout: RollerLayout, rowIndex: number, position: n
   return height * computeRowScale(layout, rowIndex, position);
 }
 
-/** Spreads the five rows around `centerIndex` over the viewport, with equal gaps. */
-function computeRowGap(layout: RollerLayout, centerIndex: number): number {
+/** Returns the space left on the fuller side when `rowCount` rows flank the centre on each side. */
+function computeFreeSpace(layout: RollerLayout, centerIndex: number, rowCount: number): number {
   'worklet';
   let heightAbove = 0;
   let heightBelow = 0;
-  for (let distance = 1; distance < HIDDEN_DISTANCE; distance++) {
+  for (let distance = 1; distance <= rowCount; distance++) {
     heightAbove += computeScaledHeight(layout, centerIndex - distance, centerIndex);
     heightBelow += computeScaledHeight(layout, centerIndex + distance, centerIndex);
   }
-  const sideHeight =
-    (layout.viewportHeight - computeScaledHeight(layout, centerIndex, centerIndex)) / 2;
+  const centerHeight = computeScaledHeight(layout, centerIndex, centerIndex);
+  return (layout.viewportHeight - centerHeight) / 2 - Math.max(heightAbove, heightBelow);
+}
+
+/** Spreads five rows over the viewport with equal gaps, or three when five do not fit. */
+function computeRowGap(layout: RollerLayout, centerIndex: number): number {
+  'worklet';
+  const fiveRowSpace = computeFreeSpace(layout, centerIndex, 2);
+  // Three rows take space only as fast as five overflow, so a resize changes the gap continuously.
+  const threeRowSpace = Math.min(computeFreeSpace(layout, centerIndex, 1), -2 * fiveRowSpace);
   return clampNumber(
-    (sideHeight - Math.max(heightAbove, heightBelow)) * ROW_GAP_SHARE,
+    Math.max(fiveRowSpace, threeRowSpace) * ROW_GAP_SHARE,
     MIN_ROW_GAP * layout.zoom,
     MAX_ROW_GAP_IN_LINES * layout.lineHeight * layout.zoom,
   );
