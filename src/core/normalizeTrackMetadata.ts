@@ -28,17 +28,22 @@ function isAdvertisement({ title, artist, sourcePackage }: TrackMetadata): boole
   return SERVICE_NAME_PATTERN.test(title) && (artist === '' || SERVICE_NAME_PATTERN.test(artist));
 }
 
-/** Removes the decorations from names that are already separate, such as those of a result. */
+function cleanMetadata({ title, artist, sourcePackage }: TrackMetadata): TrackMetadata {
+  return { title: cleanText(title), artist: cleanText(artist), sourcePackage };
+}
+
+function removeDecorations(metadata: TrackMetadata): TrackNames {
+  const { title, artist } = splitCombinedTitle(metadata);
+  return { title: normalizeTitle(title), artist: normalizeArtist(artist) };
+}
+
+/** Normalizes names that come from no player, such as those of a result. */
 export function normalizeNames({ title, artist }: TrackNames): TrackNames {
-  return { title: normalizeTitle(cleanText(title)), artist: normalizeArtist(cleanText(artist)) };
+  return removeDecorations(cleanMetadata({ title, artist, sourcePackage: '' }));
 }
 
 /** Returns the names to look up and to derive the track id from, or null for an advertisement. */
-export function normalizeTrackMetadata(metadata: TrackMetadata): TrackNames | null {
-  const cleanMetadata = {
-    title: cleanText(metadata.title),
-    artist: cleanText(metadata.artist),
-    sourcePackage: metadata.sourcePackage,
-  };
-  return isAdvertisement(cleanMetadata) ? null : normalizeNames(splitCombinedTitle(cleanMetadata));
+export function normalizeTrackMetadata(playerMetadata: TrackMetadata): TrackNames | null {
+  const metadata = cleanMetadata(playerMetadata);
+  return isAdvertisement(metadata) ? null : removeDecorations(metadata);
 }

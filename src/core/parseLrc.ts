@@ -6,9 +6,17 @@ export const LINE_BREAK_PATTERN = /\r\n|[\n\r\u0085\u2028\u2029]/;
 // Optional hours, minutes, seconds and an optional fraction. Hours need a fraction to follow,
 // because [01:02:25] means 1 min 2.25 s.
 const TIME = String.raw`(?:(\d{1,2}):(?=\d\d?:\d\d?[.,]\d))?(\d{1,4}) ?[:：.] ?(\d{1,3})(?: ?[.,:：] ?(\d{1,9}))?`;
-const LEADING_TIMESTAMP_PATTERN = new RegExp(String.raw`\s*[[［【] ?${TIME} ?[\]］】]`, 'gy');
+// Editors put invisible direction marks before the timestamps of right-to-left lines.
+const LEADING_TIMESTAMP_PATTERN = new RegExp(
+  String.raw`[ \p{Cf}]*[[［【] ?${TIME} ?[\]］】]`,
+  'guy',
+);
 const WORD_TIMESTAMP_PATTERN = new RegExp(String.raw`[<[]${TIME}[>\]]`, 'g');
 const OFFSET_TAG_PATTERN = /^\[ ?offset ?:/i;
+
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
 
 /** Reads the timestamps at the start of `line`, and its text without word timestamps. */
 function parseTimedLine(line: string): { timesMs: number[]; text: string } {
@@ -23,7 +31,7 @@ function parseTimedLine(line: string): { timesMs: number[]; text: string } {
   const textStart = matches.reduce((length, [tag]) => length + tag.length, 0);
   return {
     timesMs: lyrics.map(({ timestamp }) => Math.round(timestamp * 1000)),
-    text: line.slice(textStart).replace(WORD_TIMESTAMP_PATTERN, '').replace(/\s+/g, ' ').trim(),
+    text: collapseWhitespace(line.slice(textStart).replace(WORD_TIMESTAMP_PATTERN, '')),
   };
 }
 
@@ -46,8 +54,8 @@ function joinTexts(earlierText: string | undefined, text: string): string {
 export function parseLrc(text: string): LyricLine[] {
   const sourceLines = text
     .split(LINE_BREAK_PATTERN)
-    .map((line) => line.trim().replace(/\s+/g, ' '))
-    .filter((line) => line !== '');
+    .filter((line) => line !== '')
+    .map(collapseWhitespace);
   const textsByTimeMs = new Map<number, string>();
   for (const { timesMs, text: lineText } of sourceLines.map(parseTimedLine)) {
     for (const timeMs of timesMs) {

@@ -7,8 +7,8 @@ export type LyricsFileProblem = 'empty' | 'not-text' | 'not-utf-8' | 'too-large'
 export type ParsedLyricsFile =
   { status: 'valid'; content: LyricsContent } | { status: 'invalid'; problem: LyricsFileProblem };
 
-// eslint-disable-next-line no-control-regex -- These control characters occur in binary files only.
-const BINARY_CHARACTER_PATTERN = /[\u0000-\u0008\u000e-\u0019]/;
+// eslint-disable-next-line no-control-regex -- Matches the control characters that are not whitespace.
+const BINARY_CHARACTER_PATTERN = /[\u0000-\u0008\u000e-\u001f]/;
 const ID_TAG_PATTERN = /^\[(?:ti|ar|al|au|by|re|ve|la|id|length|offset|tool|#) ?:.*\]$/i;
 
 function parseContent(text: string): LyricsContent {

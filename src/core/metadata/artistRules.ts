@@ -1,5 +1,5 @@
 import { removeBracketGroups } from './brackets';
-import { FEATURING_PATTERN } from './labels';
+import { GUEST_CREDIT_PATTERN } from './labels';
 import { applyRules, createRemovalRule, createSuffixRule, type NameRule } from './nameRule';
 
 const UNKNOWN_ARTIST_PATTERN = /^(?:<unknown>|\[unknown\]|unknown(?: artist)?)$/i;
@@ -7,8 +7,11 @@ const UNKNOWN_ARTIST_PATTERN = /^(?:<unknown>|\[unknown\]|unknown(?: artist)?)$/
 /** YouTube's generated channels, whose titles are plain song titles. */
 export const TOPIC_CHANNEL_PATTERN = / [-–] (?:Topic|Tema|Thema|Sujet|Тема|トピック)$/;
 
-// A comma, an ampersand and a slash between Latin letters also occur inside one artist's name.
-const CERTAIN_SEPARATOR_PATTERN = /[;；、／]| \/ |(?<=[぀-鿿가-힯])\/|\/(?=[぀-鿿가-힯])/;
+const CJK_LETTER = '[\\u3040-\\u9fff\\uac00-\\ud7af]';
+const CERTAIN_SEPARATOR_PATTERN = new RegExp(
+  `[;；、／]| / |(?<=${CJK_LETTER})/|/(?=${CJK_LETTER})`,
+);
+/** These also occur inside one artist's name. */
 const POSSIBLE_SEPARATOR_PATTERN = /[,，&＆/×]| (?:and|with|x|vs\.?|\+|y|e|et|und|и) /i;
 
 const removeStatusSuffix = createSuffixRule(/ [•·] /);
@@ -17,7 +20,7 @@ const removeTopicSuffix = createRemovalRule(TOPIC_CHANNEL_PATTERN);
 const removeOfficialSuffix = createRemovalRule(
   /(?: -)? (?:official|oficial|officiel)(?: youtube)?(?: channel)?$|公式(?:チャンネル)?$|官方(?:频道|頻道)$/i,
 );
-const removeGuestCredit = createSuffixRule(FEATURING_PATTERN);
+const removeGuestCredit = createSuffixRule(GUEST_CREDIT_PATTERN);
 const removeLaterArtists = createSuffixRule(CERTAIN_SEPARATOR_PATTERN);
 
 /** A VEVO channel joins the words of the name, as in "VelmoraTideVEVO". */

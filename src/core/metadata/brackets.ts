@@ -3,7 +3,7 @@ import { isDecoration, isPartNumber, isVideoLabel } from './labels';
 // Any closing bracket ends a group, because tags mix full-width and ASCII brackets.
 const OPENING_BRACKETS = '([{（［｛【〔〖';
 const BRACKET_PATTERN = /[([{（［｛【〔〖)\]}）］｝】〕〗]/g;
-const LATIN_LETTER_PATTERN = /\p{Script=Latin}/u;
+const INSIDE_WORD_PATTERN = /^\p{Script=Latin}\(\p{Script=Latin}+\)$/u;
 
 /** An outermost pair of brackets; `end` is exclusive. */
 interface BracketGroup {
@@ -27,7 +27,8 @@ function findBracketGroups(name: string): BracketGroup[] {
       groups.push({ start, end: index + 1, content: name.slice(start + 1, index).trim() });
     }
   }
-  if (depth > 0) groups.push({ start, end: name.length, content: name.slice(start + 1).trim() });
+  const openContent = depth > 0 ? name.slice(start + 1).trim() : '';
+  if (openContent !== '') groups.push({ start, end: name.length, content: openContent });
   return groups;
 }
 
@@ -46,8 +47,10 @@ function isRemovable(name: string, group: BracketGroup, suffixStart: number): bo
   // A leading group is usually sung, as in "(I Left My) Kettle Singing".
   if (start === 0) return end < suffixStart && (name.startsWith('【') || isVideoLabel(content));
   if (isDecoration(content)) return true;
-  const isInsideWord = name[start] === '(' && LATIN_LETTER_PATTERN.test(name.charAt(start - 1));
-  return start >= suffixStart && !isInsideWord;
+  const isInsideWord = INSIDE_WORD_PATTERN.test(name.slice(start - 1, end));
+  // In "Artist - [Title]", the group is the whole title.
+  const isAfterDash = /[-–—] /.test(name.slice(start - 2, start));
+  return start >= suffixStart && !isInsideWord && !isAfterDash;
 }
 
 /** Removes the bracket groups at the end of `name`, and those elsewhere that hold a known label. */

@@ -1,70 +1,98 @@
 // The vocabulary of decorations. No pattern has an unbounded quantifier, so each runs in linear
 // time. The input has single spaces only.
 
+function joinAlternatives(...alternatives: string[]): string {
+  return `(?:${alternatives.join('|')})`;
+}
+
 const YEAR = '(?:19|20)\\d\\d';
 
-const EDITION_NOUNS = [
-  're-?master(?:ed|izad[oa]|isée?|izzat[oa])?|master',
-  'version|versión|versão|versione|ver\\.?|edition|edit|cut',
-  '(?:re-?)?mix|rmx|rework|bootleg|dub|vip|mashup|cover',
-  'mono|stereo|explicit|clean|deluxe|extended|bonus(?: track)?|single|re-?recorded',
-  'live|en vivo|ao vivo|en directo|dal vivo|unplugged|sessions?|recording',
+/** Name an edition after any words, as in "Radio Edit" or "Dunmere Remix". */
+const EDITION_NOUNS = joinAlternatives(
+  're-?master(?:ed|izad[oa]|isée?|izzat[oa])?|re-?recorded|recording|sessions?',
+  'version|versión|versão|versione|ver\\.?|edition|edit',
+  '(?:re-?)?mix|rmx|rework|bootleg|mashup',
+  'mono|stereo|explicit|deluxe|extended|bonus track|spotify singles',
+  'en vivo|ao vivo|en directo|dal vivo|unplugged',
   'acoustic|acústic[oa]|acoustique|instrumental|a ?capp?ella|karaoke|off vocal',
-  'demo|outtake|take \\d{1,2}|sped up|slowed(?: down)?|reverb|nightcore',
+  'demo|outtake|take \\d{1,2}|sped up|slowed(?: down)?|reverb(?:ed)?|nightcore',
   'soundtrack|ost|tv size',
-].join('|');
+);
 
-const EDITION_OPENINGS = [
-  '(?:live|recorded|en vivo|ao vivo|en directo) (?:at|in|from|on|en|em|no|na|desde|aus|à|@|[-/,(\\d])',
+/** These also end song titles, as in "Take Cover", so they count only alone or after a qualifier. */
+const AMBIGUOUS_EDITION_NOUNS = '(?:live|cut|cover|clean|master|single|bonus|dub|vip)';
+const EDITION_QUALIFIERS = joinAlternatives(
+  `${EDITION_NOUNS}|${YEAR}|[/+;]`,
+  "radio|short|director's|piano|guitar|vocal|club|digital|studio",
+);
+
+/** Name an edition before any words, as in "Live at Harrowick Hall". */
+const EDITION_OPENINGS = joinAlternatives(
+  '(?:live|recorded|en vivo|ao vivo) (?:(?:at|in|from|on|en|em|no|na|desde|aus|à) |[@/(\\d])',
   'live[,/;]|recorded live|remastered |remix(?:ed)? by |versi(?:on|ón|one) |versão ',
   '(?:theme |music )?from (?:["“\'‘]|the (?:original|motion|film|movie|series|musical|album))',
-].join('|');
+);
 
+const EDITION_DATE = `(?:,? (?:in |en |em )?${YEAR}| '\\d\\d)?`;
 const EDITION_PATTERN = new RegExp(
-  [
-    `(?:^|[ /+])(?:${EDITION_NOUNS})(?:,? (?:${YEAR}|'\\d\\d))?$`,
-    `^(?:${EDITION_OPENINGS})`,
-    '(?:版|バージョン|リマスター|ライブ|伴奏|[主题題片头頭尾插挿]曲|主題歌|버전)$',
-  ].join('|'),
+  joinAlternatives(
+    `(?:^|[ /+])${EDITION_NOUNS}${EDITION_DATE}$`,
+    `(?:^|${EDITION_QUALIFIERS} )${AMBIGUOUS_EDITION_NOUNS}${EDITION_DATE}$`,
+    `^${EDITION_OPENINGS}`,
+    '(?:版|バージョン|リマスター|ライブ|伴奏|[题題头頭尾插挿]曲|主題歌|버전)$',
+  ),
   'i',
 );
 
-const VIDEO_LABELS = [
+const VIDEO_LABELS = joinAlternatives(
   'official(?: (?:music|lyrics?|hd|4k|live|performance)){0,2} (?:video|audio|visuali[sz]er|m/?v)',
   '(?:music|lyrics?|performance) video|(?:with |w/ ?)?lyrics|visuali[sz]er',
-  '(?:v[ií]deo|videoclip|clipe?|[aá]udio) (?:oficial|officiel|ufficiale)|offizielles (?:musik)?video',
+  '(?:v[ií]deo|videoclip|clipe?|[aá]udio) (?:oficial|officiel|ufficiale)',
+  'offizielles (?:musik)?video|官方(?:完整版|高清)? ?mv|ミュージックビデオ',
   'm/?v|pv|h[dq]|4k|(?:720|1080)p|free download',
-].join('|');
+);
 
-const VIDEO_LABEL = `(?:${VIDEO_LABELS}|官方(?:完整版|高清)? ?mv|ミュージックビデオ)`;
 const WHOLE_VIDEO_LABEL_PATTERN = new RegExp(
-  `^(?:${VIDEO_LABEL}|official|audio|video|letra|premiere|free)$`,
+  `^(?:${VIDEO_LABELS}|official|audio|video|letra|premiere)$`,
   'i',
 );
 
 /** Matches up to three labels, such as " Official Video HD", at the end of a title. */
 export const TRAILING_VIDEO_LABELS_PATTERN = new RegExp(
-  `(?: [-–—|])?(?:(?: |(?<=[」』》]))${VIDEO_LABEL}){1,3}$`,
+  `(?: [-–—|])?(?:(?: |(?<=[」』》]))${VIDEO_LABELS}){1,3}$`,
   'i',
 );
 
-/** Matches where a guest credit starts. "Feat" without a period and "ft" after a number are words. */
-export const FEATURING_PATTERN = /(?:^|,? |(?<=[^ -ɏ]))(?:feat\.|featuring |(?<!\d )ft[. ])/i;
+const CREDIT_WORDS = joinAlternatives(
+  'feat\\.|featuring |prod\\. |prod by ',
+  // After a number, "ft" is a unit.
+  '(?<!(?:\\d|\\b(?:two|three|four|five|six|ten)) )ft[. ]',
+);
 
-const PART_NUMBER_PATTERN =
-  /^(?:(?:parts?|pts?|parte|partie|teil|vol|volume|no|chapter|act)(?:\. ?| )(?:\d|(?:[ivx]{1,5}|one|two|three|four|five)\b)|[ivx]{1,4}$)/i;
+/** Matches where a guest credit starts. After non-Latin text, it needs no space. */
+export const GUEST_CREDIT_PATTERN = new RegExp(
+  `(?:^|,? |(?<=[^\\u0020-\\u024f]))${CREDIT_WORDS}`,
+  'i',
+);
 
-/** True when `text` names an edition or a recording, such as "2014 Remaster" or "Live at Leeds". */
-export function isEditionLabel(text: string): boolean {
-  return EDITION_PATTERN.test(text);
-}
+const PART_NUMBER_PATTERN = new RegExp(
+  joinAlternatives(
+    '^(?:parts?|pts?|parte|partie|teil|vol|volume|no|chapter|act)(?:\\. ?| )' +
+      '(?:\\d|(?:[ivx]{1,5}|one|two|three|four|five)\\b)',
+    '^[ivx]{1,4}$',
+  ),
+  'i',
+);
 
 export function isVideoLabel(text: string): boolean {
   return WHOLE_VIDEO_LABEL_PATTERN.test(text);
 }
 
+/** True when all of `text` is an edition, a video label or a guest credit. */
 export function isDecoration(text: string): boolean {
-  return isEditionLabel(text) || isVideoLabel(text) || text.search(FEATURING_PATTERN) === 0;
+  return (
+    EDITION_PATTERN.test(text) || isVideoLabel(text) || text.search(GUEST_CREDIT_PATTERN) === 0
+  );
 }
 
 /** True for "Part II" and the like, which tell different songs apart. */
