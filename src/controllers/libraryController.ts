@@ -1,3 +1,4 @@
+import { isFromSource } from '@/core/isFromSource';
 import { createLyricsEntry, getResultContent } from '@/core/lyricsEntry';
 import type { LyricsEntry, Track } from '@/core/model';
 import type { LyricsClient } from '@/services/lyrics/lyricsClientTypes';
@@ -14,6 +15,16 @@ interface LibraryControllerDependencies {
   writeEntry: WriteEntry;
   toast: ToastController;
 }
+
+type RefreshFailure = Exclude<RefreshOutcome['status'], 'refreshed'>;
+
+const REFRESH_FAILURE_MESSAGES: Record<RefreshFailure, string> = {
+  'not-found': 'The source no longer has these lyrics.',
+  'no-source': 'These lyrics came from another source.',
+  offline: "You're offline.",
+  'rate-limited': 'The lyrics source is busy. Try again in a minute.',
+  unreachable: "Couldn't reach the lyrics source.",
+};
 
 export function createLibraryController({
   stores,
@@ -45,47 +56,61 @@ export function createLibraryController({
     void readSummaries();
   }
 
+  function readEntry(trackId: string): Promise<LyricsEntry | null> {
+    return cache.readEntry(trackId).catch(() => null);
+  }
+
+  function reportRefreshFailure(status: RefreshFailure): RefreshOutcome {
+    toast.showToast(`${REFRESH_FAILURE_MESSAGES[status]} Your saved copy is unchanged.`);
+    return { status };
+  }
+
   async function refreshEntry(track: Track, entry: LyricsEntry): Promise<RefreshOutcome> {
     const { origin } = entry;
+    if (!isFromSource(origin, stores.settings.getState().lyricsBaseUrl)) {
+      return reportRefreshFailure('no-source');
+    }
     const blocker = findRequestBlocker(stores);
-    if (blocker !== null) return { status: blocker };
-    const { lyricsBaseUrl } = stores.settings.getState();
-    if (origin.kind !== 'provider' || origin.baseUrl !== lyricsBaseUrl)
-      return { status: 'no-source' };
+    if (blocker !== null) return reportRefreshFailure(blocker);
 
     const response = await lyricsClient.get(origin.baseUrl, origin.resultId);
-    if (response.status !== 'succeeded') return { status: response.status };
+    if (response.status !== 'succeeded') return reportRefreshFailure(response.status);
 
     // The user may have deleted or replaced the entry during the request.
     const storedEntry = await readEntry(track.id);
     if (storedEntry?.id !== entry.id) return { status: 'not-found' };
 
-    const refreshedEntry = createLyricsEntry({
+    const newEntry = createLyricsEntry({
       trackId: track.id,
       content: getResultContent(response.value),
       origin,
       manualMatch: storedEntry.manualMatch,
       now: Date.now(),
     });
-    await writeEntry(track, refreshedEntry);
-    return { status: 'refreshed', entry: refreshedEntry };
+    await writeEntry(track, newEntry);
+    // `writeEntry` reports a failed write with its own toast, which must stay.
+    if ((await readEntry(track.id))?.fetchedAt === newEntry.fetchedAt) {
+      toast.showToast(newEntry.id === entry.id ? 'Already up to date' : 'Lyrics updated');
+    }
+    return { status: 'refreshed', entry: newEntry };
   }
 
-  function readEntry(trackId: string): Promise<LyricsEntry | null> {
-    return cache.readEntry(trackId).catch(() => null);
+  async function deleteEntry(trackId: string): Promise<void> {
+    try {
+      await cache.deleteEntry(trackId);
+      toast.showToast('Lyrics deleted');
+    } catch {
+      toast.showToast("Couldn't delete these lyrics. Try again.");
+    }
   }
 
-  return {
-    loadLibrary,
-    readEntry,
-    refreshEntry,
-    deleteEntry: (trackId) =>
-      cache.deleteEntry(trackId).catch(() => {
-        toast.showToast("Couldn't delete these lyrics. Try again.");
-      }),
-    clearLibrary: () =>
-      cache.deleteAllEntries().catch(() => {
-        toast.showToast("Couldn't clear the library. Try again.");
-      }),
-  };
+  async function clearLibrary(): Promise<void> {
+    try {
+      await cache.deleteAllEntries();
+    } catch {
+      toast.showToast("Couldn't clear the library. Try again.");
+    }
+  }
+
+  return { loadLibrary, readEntry, refreshEntry, deleteEntry, clearLibrary };
 }

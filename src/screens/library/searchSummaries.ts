@@ -1,34 +1,29 @@
 import Fuse from 'fuse.js';
+import { createNameKey } from '@/core/metadata/createNameKey';
 import type { LyricsSummary, Track } from '@/core/model';
 
 const MAX_TYPO_COUNT = 2;
+const WORD_PATTERN = /[\p{L}\p{N}]\S*/gu;
 
-// Letters that Unicode does not decompose into a base letter and an accent.
-const BASE_LETTERS: Record<string, string> = {
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ı: 'i',
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-};
-const UNDECOMPOSED_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
-
+// On Hermes each Unicode normalization is a call into Java, so both results are kept.
+const keysByWord = new Map<string, string>();
 const searchTextByTrack = new WeakMap<Track, string>();
 
-/** Removes case, accents and punctuation. */
-function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}\p{P}]/gu, '')
-    .replace(UNDECOMPOSED_LETTER_PATTERN, (letter) => BASE_LETTERS[letter] ?? letter);
+/** Returns the words of `text` without case, accents and punctuation. */
+function listWordKeys(text: string): string[] {
+  return (text.match(WORD_PATTERN) ?? []).map((word) => {
+    const key = keysByWord.get(word) ?? createNameKey(word);
+    keysByWord.set(word, key);
+    return key;
+  });
 }
 
 function getSearchText({ track }: LyricsSummary): string {
-  const text = searchTextByTrack.get(track) ?? foldText(`${track.title} ${track.artist}`);
-  searchTextByTrack.set(track, text);
+  let text = searchTextByTrack.get(track);
+  if (text === undefined) {
+    text = listWordKeys(`${track.title} ${track.artist}`).join(' ');
+    searchTextByTrack.set(track, text);
+  }
   return text;
 }
 
@@ -94,9 +89,7 @@ export function searchSummaries(
   query: string,
 ): readonly LyricsSummary[] {
   // The longest word usually leaves the fewest summaries for the others.
-  const words = (foldText(query).match(/\S+/g) ?? []).sort(
-    (first, second) => second.length - first.length,
-  );
+  const words = listWordKeys(query).sort((first, second) => second.length - first.length);
   for (let typoCount = 0; typoCount <= getTypoLimit(words[0] ?? ''); typoCount += 1) {
     const matches = words.reduce(
       (remaining, word) => filterByWord(remaining, word, Math.min(typoCount, getTypoLimit(word))),
