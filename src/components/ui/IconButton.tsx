@@ -8,7 +8,7 @@ import { useTheme } from '@/theme/useTheme';
 const PRESSED_FILL_ALPHA = 0.12;
 
 const METRICS = {
-  regular: { targetSize: sizes.touchTarget, iconSize: 24, color: 'textPrimary' },
+  regular: { targetSize: sizes.touchTarget, iconSize: 22, color: 'textPrimary' },
   compact: { targetSize: sizes.overlayTouchTarget, iconSize: 20, color: 'textSecondary' },
 } as const;
 

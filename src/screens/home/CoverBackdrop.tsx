@@ -6,7 +6,7 @@ import { getCoverGradient } from '@/theme/coverGradients';
 import { useTheme } from '@/theme/useTheme';
 import { COVER_SCRIM_ALPHAS, COVER_SCRIM_LOCATIONS } from './coverScrim';
 
-const BLUR_RADIUS = 40;
+const BLUR_RADIUS = 56;
 
 interface CoverBackdropProps {
   trackId: string;
@@ -20,7 +20,7 @@ export function CoverBackdrop({ trackId, artworkUri }: CoverBackdropProps): Reac
   const { header, body, footer } = COVER_SCRIM_ALPHAS[isDark ? 'dark' : 'light'];
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <View style={styles.cover}>
+      <View style={[styles.cover, isDark && styles.saturated]}>
         <LinearGradient
           colors={getCoverGradient(trackId)}
           start={{ x: 0, y: 0 }}
@@ -41,8 +41,9 @@ export function CoverBackdrop({ trackId, artworkUri }: CoverBackdropProps): Reac
 }
 
 const styles = StyleSheet.create({
-  // The scrim washes the colours out, and the filter compensates.
-  cover: { flex: 1, filter: 'saturate(1.6)' },
+  cover: { flex: 1 },
+  // A dark scrim turns pale colours grey, and the filter compensates.
+  saturated: { filter: 'saturate(2)' },
   // A blur fades at its edges, so they lie outside the card.
   image: { flex: 1, transform: [{ scale: 1.4 }] },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { AppText } from '@/components/ui/AppText';
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { PERMISSION_NAMES } from '@/screens/onboarding/permissionDescriptions';
 import { spacing } from '@/theme/tokens';
 import { NowPlayingCard } from './NowPlayingCard';
@@ -14,20 +14,30 @@ import { Shortcuts } from './Shortcuts';
 export function HomeScreen(): ReactElement {
   return (
     <Screen>
-      <ScreenScrollView>
-        <View style={styles.header}>
-          <Logo size={34} />
-          <AppText role="heading" variant="display">
-            Cueline
-          </AppText>
-        </View>
-        {PERMISSION_NAMES.map((name) => (
-          <PermissionBanner key={name} name={name} />
-        ))}
-        <NowPlayingCard />
-        <OverlaySwitch />
-        <Shortcuts />
-      </ScreenScrollView>
+      <AdaptiveColumns
+        header={
+          <View style={styles.header}>
+            <Logo size={34} />
+            <AppText role="heading" variant="display">
+              Cueline
+            </AppText>
+          </View>
+        }
+        first={
+          <>
+            {PERMISSION_NAMES.map((name) => (
+              <PermissionBanner key={name} name={name} />
+            ))}
+            <NowPlayingCard />
+          </>
+        }
+        second={
+          <>
+            <OverlaySwitch />
+            <Shortcuts />
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { SkeletonBar } from '@/components/ui/SkeletonBar';
 import { StateView } from '@/components/ui/StateView';
 import { getLyricsTexts } from '@/core/lyricsEntry';
@@ -8,6 +7,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useLyricsNotice } from '@/hooks/useLyricsNotice';
 import { selectEntry } from '@/stores/lyricsStore';
 import { spacing } from '@/theme/tokens';
+import { ExcerptLine } from './ExcerptLine';
 import { LiveLines } from './LiveLines';
 
 const PLAIN_LINE_COUNT = 4;
@@ -34,9 +34,7 @@ export function LyricsExcerpt(): ReactElement {
   return (
     <View accessible style={styles.plainLines}>
       {texts.slice(0, PLAIN_LINE_COUNT).map((text, index) => (
-        <AppText key={index} variant="heading" numberOfLines={1} style={styles.plainLine}>
-          {text}
-        </AppText>
+        <ExcerptLine key={index} text={text} opacity={0.86} />
       ))}
     </View>
   );
@@ -44,6 +42,5 @@ export function LyricsExcerpt(): ReactElement {
 
 const styles = StyleSheet.create({
   skeleton: { gap: 18 },
-  plainLines: { gap: spacing.xs },
-  plainLine: { fontWeight: '500' },
+  plainLines: { gap: spacing.s },
 });

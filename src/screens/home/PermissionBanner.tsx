@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { PERMISSION_DESCRIPTIONS } from '@/screens/onboarding/permissionDescriptions';
@@ -10,9 +10,13 @@ import type { PermissionName } from '@/services/dependencies/permissions';
 import { radii, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
+/** With less space at the default font scale, the button moves below the message. */
+const MESSAGE_MIN_WIDTH = 150;
+
 /** Renders nothing while the permission is granted. */
 export function PermissionBanner({ name }: { name: PermissionName }): ReactElement | null {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { isGranted, hasFailed, openSettingsPage } = usePermissionRequest(name);
   if (isGranted) return null;
 
@@ -20,14 +24,16 @@ export function PermissionBanner({ name }: { name: PermissionName }): ReactEleme
   return (
     <View style={[styles.banner, { backgroundColor: colors.accentContainer }]}>
       <View style={styles.request}>
-        <TriangleAlert size={18} color={colors.accentText} />
-        <AppText variant="detail" style={styles.text}>
-          Allow{' '}
-          <AppText variant="detail" style={styles.permissionTitle}>
-            {title}
-          </AppText>{' '}
-          {purpose}
-        </AppText>
+        <View style={[styles.message, { flexBasis: MESSAGE_MIN_WIDTH * fontScale }]}>
+          <TriangleAlert size={18} color={colors.accentText} />
+          <AppText variant="detail" style={styles.text}>
+            Allow{' '}
+            <AppText variant="detail" style={styles.permissionTitle}>
+              {title}
+            </AppText>{' '}
+            {purpose}
+          </AppText>
+        </View>
         <Button
           size="compact"
           label="Grant"
@@ -43,6 +49,15 @@ export function PermissionBanner({ name }: { name: PermissionName }): ReactEleme
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.s, paddingVertical: 6, borderRadius: radii.card },
   request: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.s,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.s,

@@ -4,7 +4,7 @@
  */
 export const COVER_SCRIM_ALPHAS = {
   dark: { header: 0.64, body: 0.83, footer: 0.94 },
-  light: { header: 0.62, body: 0.85, footer: 0.96 },
+  light: { header: 0.72, body: 0.85, footer: 0.96 },
 };
 
 /** Where `header`, `body` and `footer` apply, as fractions of the card's height. */

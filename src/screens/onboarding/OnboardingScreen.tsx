@@ -2,11 +2,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RollerPreview } from '@/components/lyrics/RollerPreview';
+import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { AppText } from '@/components/ui/AppText';
 import { Bloom } from '@/components/ui/Bloom';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { useApp } from '@/hooks/useApp';
 import type { ScreenProps } from '@/navigation/screenProps';
 import { hasAllPermissions } from '@/stores/hasAllPermissions';
@@ -43,36 +43,44 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
 
   return (
     <Screen title={wasGrantedOnArrival ? 'Permissions' : undefined}>
-      <ScreenScrollView>
-        <View aria-hidden style={styles.preview}>
-          <Bloom variant="center" />
-          <View style={StyleSheet.absoluteFill}>
-            <RollerPreview texts={PREVIEW_TEXTS} />
-          </View>
-        </View>
-        <View style={styles.introduction}>
-          <AppText role="heading" variant="display">
-            Lyrics over any player
-          </AppText>
-          <AppText color="textSecondary">
-            Cueline needs two permissions to follow your music.
-          </AppText>
-        </View>
-        {PERMISSION_NAMES.map((name) => (
-          <PermissionCard key={name} name={name} />
-        ))}
-        <View style={styles.privacyNote}>
-          <ShieldCheck size={16} color={colors.textSecondary} />
-          <AppText variant="detail" color="textSecondary" style={styles.privacyText}>
-            No account. No tracking.
-          </AppText>
-        </View>
-        {!wasGrantedOnArrival && (
-          <View style={styles.skipAction}>
-            <Button variant="text" label="Not now" onPress={leaveScreen} />
-          </View>
-        )}
-      </ScreenScrollView>
+      <AdaptiveColumns
+        first={
+          <>
+            <View aria-hidden style={styles.preview}>
+              <Bloom variant="center" />
+              <View style={StyleSheet.absoluteFill}>
+                <RollerPreview texts={PREVIEW_TEXTS} />
+              </View>
+            </View>
+            <View style={styles.introduction}>
+              <AppText role="heading" variant="display">
+                Lyrics over any player
+              </AppText>
+              <AppText color="textSecondary">
+                It takes two permissions to follow your music.
+              </AppText>
+            </View>
+          </>
+        }
+        second={
+          <>
+            {PERMISSION_NAMES.map((name) => (
+              <PermissionCard key={name} name={name} />
+            ))}
+            <View style={styles.privacyNote}>
+              <ShieldCheck size={16} color={colors.textSecondary} />
+              <AppText variant="detail" color="textSecondary" style={styles.privacyText}>
+                No account. No tracking.
+              </AppText>
+            </View>
+            {!wasGrantedOnArrival && (
+              <View style={styles.skipAction}>
+                <Button variant="text" label="Not now" onPress={leaveScreen} />
+              </View>
+            )}
+          </>
+        }
+      />
     </Screen>
   );
 }
