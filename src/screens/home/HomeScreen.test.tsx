@@ -1,0 +1,144 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildEntry, buildResult, buildSession, buildTrack } from '@test/builders';
+import { renderApp } from '@test/renderApp';
+import { pressControl } from '@test/screenActions';
+import { advanceTime, startTestApp, type TestAppOptions } from '@test/startTestApp';
+
+const LOOKUP_DELAY_MS = 500;
+const CACHED_SONG = { track: buildTrack(), entry: buildEntry() };
+
+async function renderHome(options: TestAppOptions = {}) {
+  const testApp = await renderApp(await startTestApp({ sessions: [buildSession()], ...options }));
+  await advanceTime(LOOKUP_DELAY_MS);
+  return testApp;
+}
+
+function getOverlaySwitch() {
+  return screen.getByRole('switch', { name: /^Floating lyrics/ });
+}
+
+describe('the now-playing card', () => {
+  it('invites the user to play music when nothing plays', async () => {
+    await renderHome({ sessions: [] });
+
+    expect(screen.getByText('Start playing music in any app.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['playing', 'Playing in Demo Player'],
+    ['buffering', 'Buffering in Demo Player'],
+    ['paused', 'Paused in Demo Player'],
+  ] as const)('names the player and the state %s', async (state, expectedText) => {
+    await renderHome({ sessions: [buildSession({ state })] });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each<[string, TestAppOptions]>([
+    ['Found · synced', {}],
+    ['Found · plain', { results: [buildResult({ plainText: 'Only line' })] }],
+    ['Searching', { prepare: (fakes) => fakes.lyricsProvider.gate.hold() }],
+    ['Not found', { results: [] }],
+    ['Offline-cached', { network: 'none', library: [CACHED_SONG] }],
+    ['Offline-missing', { network: 'none' }],
+    ['No lyrics source', { settings: { lyricsBaseUrl: '' } }],
+    ['An ad is playing', { sessions: [buildSession({ isAdvertisement: true })] }],
+  ])('shows the status %s', async (expectedText, options) => {
+    await renderHome(options);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('follows the active line', async () => {
+    await renderHome({ sessions: [buildSession({ positionMs: 15_000 })] });
+    expect(screen.getByLabelText('Current line: First line')).toBeOnTheScreen();
+
+    await advanceTime(5000);
+
+    expect(screen.getByLabelText('Current line: Second line')).toBeOnTheScreen();
+  });
+
+  it('advances the position with each poll', async () => {
+    await renderHome({ sessions: [buildSession({ positionMs: 90_000 })] });
+
+    await advanceTime(3000);
+
+    expect(screen.getByText('1:33')).toBeOnTheScreen();
+  });
+
+  it('shows no times when the player reports none', async () => {
+    await renderHome({ sessions: [buildSession({ positionMs: null, durationMs: null })] });
+
+    expect(screen.getAllByText('–:––')).toHaveLength(2);
+  });
+
+  it('minimizes the overlay to open the search', async () => {
+    const { fakes } = await renderHome();
+    await pressControl(/^Floating lyrics/, 'switch');
+
+    await pressControl('Wrong lyrics?');
+
+    expect(screen.getByRole('heading', { name: 'Find lyrics' })).toBeOnTheScreen();
+    expect(fakes.overlayWindow.store.getState().isMinimized).toBe(true);
+  });
+});
+
+describe('the overlay switch', () => {
+  it('shows and closes the overlay', async () => {
+    const { fakes } = await renderHome();
+
+    await pressControl(/^Floating lyrics/, 'switch');
+    expect(fakes.overlayWindow.isShown()).toBe(true);
+
+    await pressControl(/^Floating lyrics/, 'switch');
+    expect(fakes.overlayWindow.isShown()).toBe(false);
+  });
+
+  it('stays off when Android refuses the window', async () => {
+    const { fakes } = await renderHome();
+    fakes.overlayWindow.isRefused = true;
+
+    await pressControl(/^Floating lyrics/, 'switch');
+
+    expect(getOverlaySwitch()).not.toBeChecked();
+  });
+
+  it('is disabled while a permission is missing', async () => {
+    await renderHome({ permissions: { overlay: false } });
+
+    await pressControl('Not now');
+
+    expect(getOverlaySwitch()).toBeDisabled();
+  });
+
+  it('unlocks a locked overlay', async () => {
+    const { app, fakes } = await renderHome();
+    await pressControl(/^Floating lyrics/, 'switch');
+    act(() => app.controllers.overlay.lockOverlay());
+
+    await pressControl('Unlock floating lyrics');
+
+    expect(fakes.overlayWindow.store.getState().isLocked).toBe(false);
+  });
+});
+
+it('removes a banner when its permission is granted', async () => {
+  const { fakes } = await renderHome({ permissions: { overlay: false } });
+  await pressControl('Not now');
+  await pressControl('Grant Display over other apps');
+
+  act(() => fakes.permissions.returnFromSettings({ overlay: true }));
+  await advanceTime();
+
+  expect(screen.queryByText(/^Allow/)).toBeNull();
+});
+
+it('counts newly saved lyrics in the Library shortcut', async () => {
+  const { fakes } = await renderHome({ sessions: [] });
+  expect(screen.getByText('No saved lyrics yet')).toBeOnTheScreen();
+
+  act(() => fakes.mediaSessions.putSession(buildSession()));
+  await advanceTime(LOOKUP_DELAY_MS);
+
+  expect(screen.getByText('1 song · 1 KB')).toBeOnTheScreen();
+});
