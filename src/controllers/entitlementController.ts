@@ -125,6 +125,7 @@ export function createEntitlementController(
     purchaseEventCount += 1;
     if (!result.rollerUnlocked || isUnlocked()) return;
     completePurchase(result);
+    if (stores.navigation.getState().currentScreen === 'Premium') return;
     toast.showToast('Your payment went through. The roller is unlocked.');
   });
 

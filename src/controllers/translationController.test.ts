@@ -1,6 +1,7 @@
 import type { Fakes } from '@dev/createFakes';
 import { buildResult, buildSession } from '@test/builders';
-import { advanceTime, restartTestApp, startTestApp, type TestApp } from '@test/startTestApp';
+import { startWithOverlay } from '@test/playbackHelpers';
+import { advanceTime, restartTestApp, type TestApp } from '@test/startTestApp';
 
 const OTHER_SONG = { title: 'Other', artist: 'Group' };
 
@@ -13,13 +14,14 @@ function getTranslation({ app }: TestApp) {
 }
 
 /** Shows the overlay with the lyrics loaded, Spanish as the target and translation off. */
-async function startWithLyrics(result = buildResult({ lines: buildLines('One', 'Two') })) {
-  const testApp = await startTestApp({
-    settings: { targetLang: 'es' },
-    sessions: [buildSession()],
-    results: [result, buildResult({ ...OTHER_SONG, id: 'r2', lines: buildLines('Three') })],
-  });
-  testApp.app.controllers.overlay.showOverlay();
+async function startWithResult(result = buildResult({ lines: buildLines('One', 'Two') })) {
+  const testApp = await startWithOverlay(
+    {},
+    {
+      settings: { targetLang: 'es' },
+      results: [result, buildResult({ ...OTHER_SONG, id: 'r2', lines: buildLines('Three') })],
+    },
+  );
   await advanceTime(1000);
   return testApp;
 }
@@ -36,7 +38,7 @@ async function playOtherSong(fakes: Fakes) {
 
 describe('translating', () => {
   it('sends each distinct, non-empty line once', async () => {
-    const testApp = await startWithLyrics(
+    const testApp = await startWithResult(
       buildResult({ lines: buildLines('One', '', 'Two', 'One') }),
     );
     await toggleTranslation(testApp);
@@ -46,7 +48,7 @@ describe('translating', () => {
   });
 
   it('translates plain lyrics line by line', async () => {
-    const testApp = await startWithLyrics(buildResult({ plainText: 'One\n\nTwo' }));
+    const testApp = await startWithResult(buildResult({ plainText: 'One\n\nTwo' }));
     await toggleTranslation(testApp);
     expect(getTranslation(testApp)).toEqual({
       status: 'ready',
@@ -55,7 +57,7 @@ describe('translating', () => {
   });
 
   it('downloads both the source and the target model', async () => {
-    const testApp = await startWithLyrics();
+    const testApp = await startWithResult();
     testApp.fakes.translator.identifiedLanguage = 'fr';
     await toggleTranslation(testApp);
     const languages = testApp.fakes.translator.downloads.map(({ language }) => language);
@@ -67,7 +69,7 @@ describe('translating', () => {
     ['und', 'unsupported-language'],
     ['ja-Latn', 'unsupported-language'],
   ])('reports lyrics in %s as %s without a download', async (identifiedLanguage, status) => {
-    const testApp = await startWithLyrics();
+    const testApp = await startWithResult();
     testApp.fakes.translator.identifiedLanguage = identifiedLanguage;
     await toggleTranslation(testApp);
     expect(getTranslation(testApp)).toEqual({ status });
@@ -75,14 +77,14 @@ describe('translating', () => {
   });
 
   it('does no work while the overlay is hidden', async () => {
-    const testApp = await startWithLyrics();
+    const testApp = await startWithResult();
     testApp.app.controllers.overlay.closeOverlay();
     await toggleTranslation(testApp);
     expect(testApp.fakes.translator).toMatchObject({ downloads: [], translations: [] });
   });
 
   it('defers its work until the screen is on', async () => {
-    const testApp = await startWithLyrics();
+    const testApp = await startWithResult();
     testApp.fakes.device.setState({ isScreenOn: false });
     await toggleTranslation(testApp);
     expect(testApp.fakes.translator.downloads).toEqual([]);
@@ -97,7 +99,7 @@ describe('failures', () => {
   it.each(['isDownloadFailing', 'isTranslationFailing'] as const)(
     'is unavailable while %s, and recovers on retry',
     async (failure) => {
-      const testApp = await startWithLyrics();
+      const testApp = await startWithResult();
       testApp.fakes.translator[failure] = true;
       await toggleTranslation(testApp);
       expect(getTranslation(testApp).status).toBe('unavailable');
@@ -110,7 +112,7 @@ describe('failures', () => {
   );
 
   it('translates when a download succeeds after its timeout', async () => {
-    const testApp = await startWithLyrics();
+    const testApp = await startWithResult();
     testApp.fakes.translator.downloadGate.hold();
     await toggleTranslation(testApp);
     await advanceTime(120_000);
@@ -122,7 +124,7 @@ describe('failures', () => {
   });
 
   it('starts no deferred download after the overlay is closed', async () => {
-    const testApp = await startWithLyrics();
+    const testApp = await startWithResult();
     testApp.fakes.device.setNetwork('other');
     testApp.app.controllers.settings.saveSettings({ isWifiRequiredForDownload: true });
     await toggleTranslation(testApp);
@@ -137,7 +139,7 @@ describe('failures', () => {
   it.each(['isReadFailing', 'isWriteFailing'] as const)(
     'shows the translation when the cache %s',
     async (failure) => {
-      const testApp = await startWithLyrics();
+      const testApp = await startWithResult();
       testApp.fakes.cacheStorage[failure] = true;
       await toggleTranslation(testApp);
       expect(getTranslation(testApp)).toEqual({ status: 'ready', lines: ['[es] One', '[es] Two'] });
@@ -147,14 +149,14 @@ describe('failures', () => {
 
 describe('stale results', () => {
   it('resets synchronously when the target language changes', async () => {
-    const testApp = await startWithLyrics();
+    const testApp = await startWithResult();
     await toggleTranslation(testApp);
     testApp.app.controllers.settings.saveSettings({ targetLang: 'de' });
     expect(getTranslation(testApp)).toEqual({ status: 'inactive' });
   });
 
   it('ignores a result for the previous track that arrives last', async () => {
-    const testApp = await startWithLyrics();
+    const testApp = await startWithResult();
     const { translationGate } = testApp.fakes.translator;
     translationGate.hold();
     await toggleTranslation(testApp);
@@ -170,7 +172,7 @@ describe('stale results', () => {
 
 describe('cache', () => {
   it('translates once for each target language', async () => {
-    const testApp = await startWithLyrics();
+    const testApp = await startWithResult();
     await toggleTranslation(testApp);
     for (const targetLang of ['de', 'es']) {
       testApp.app.controllers.settings.saveSettings({ targetLang });
@@ -180,7 +182,7 @@ describe('cache', () => {
   });
 
   it('serves a translation offline after a restart, without a model', async () => {
-    const testApp = await startWithLyrics();
+    const testApp = await startWithResult();
     await toggleTranslation(testApp);
     testApp.fakes.translator.downloadedModels.delete('es');
 

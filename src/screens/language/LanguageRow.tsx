@@ -34,21 +34,24 @@ export function LanguageRow({
   onPress,
 }: LanguageRowProps): ReactElement {
   const { colors } = useTheme();
+  const { englishName, nativeName } = language;
   const statusLabel = MODEL_STATUS_LABELS[modelStatus];
   return (
     <Row
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${language.englishName}, ${language.nativeName}, ${statusLabel}`}
-      title={language.englishName}
-      detail={LEFT_TO_RIGHT_MARK + language.nativeName}
+      aria-label={[...new Set([englishName, nativeName, statusLabel])].join(', ')}
+      title={englishName}
+      detail={nativeName === englishName ? undefined : LEFT_TO_RIGHT_MARK + nativeName}
       onPress={onPress}
       trailing={
         <View style={styles.trailing}>
           {modelStatus !== 'not-downloaded' && (
             <Badge label={statusLabel} tone={BADGE_TONES[modelStatus]} />
           )}
-          {isSelected && <Check size={20} strokeWidth={2.5} color={colors.accentText} />}
+          <View style={!isSelected && styles.hidden}>
+            <Check size={20} strokeWidth={2.5} color={colors.accentText} />
+          </View>
         </View>
       }
     />
@@ -57,4 +60,5 @@ export function LanguageRow({
 
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
+  hidden: { opacity: 0 },
 });

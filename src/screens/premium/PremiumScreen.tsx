@@ -1,6 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RollerPreview } from '@/components/lyrics/RollerPreview';
 import { Bloom } from '@/components/ui/Bloom';
 import { Card } from '@/components/ui/Card';
@@ -23,8 +22,8 @@ const PREVIEW_TEXTS = [
 export function PremiumScreen(): ReactElement {
   const { entitlement } = useApp().controllers;
   const contentStyle = useScreenContentStyle();
-  const frame = useSafeAreaFrame();
-  const isLandscape = frame.width > frame.height;
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
 
   useEffect(() => {
     entitlement.loadOffer();
@@ -57,7 +56,7 @@ export function PremiumScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.l, paddingBottom: 0 },
+  content: { gap: spacing.l, paddingBottom: spacing.xs },
   row: { flexDirection: 'row' },
   column: { flexGrow: 1, flexBasis: 0 },
   preview: { flexGrow: 1, minHeight: 180, maxHeight: 400, padding: 0, borderRadius: radii.hero },

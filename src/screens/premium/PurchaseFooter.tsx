@@ -87,7 +87,7 @@ export function PurchaseFooter({ isLandscape }: { isLandscape: boolean }): React
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.xs },
+  footer: { gap: spacing.s, marginBottom: -spacing.s },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.l },
   buttonRow: { flexDirection: 'row', gap: spacing.xxs },
   column: { flex: 1 },

@@ -24,7 +24,7 @@ const NOTICES = {
   purchasing: { text: 'Finish your purchase in Google Play.' },
   restoring: { text: 'Checking your Google account…' },
   owned: {
-    text: 'The roller is yours. Thank you for supporting Cueline.',
+    text: 'The roller is yours. Thank you!',
     banner: { icon: CircleCheck, tone: 'success' },
   },
   pending: {

@@ -40,8 +40,8 @@ export function PrivacyScreen(): ReactElement {
           <Bloom variant="top" />
           <StateView
             icon={ShieldCheck}
-            title="Cueline collects nothing"
-            detail="It has no account, ads, analytics or server. A few features need other services, and each one is listed here."
+            title="No account, ads or analytics"
+            detail="Cueline has no server of its own. A few features need other services, all listed here."
           />
         </Card>
         {PRIVACY_SECTIONS.map(({ title, tone, topics }) => (
