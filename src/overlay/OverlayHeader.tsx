@@ -12,9 +12,9 @@ import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
 import { DRAG_HANDLE_ID } from '@/services/dependencies/overlayWindow';
 import { selectTrack } from '@/stores/playbackStore';
-import { spacing } from '@/theme/tokens';
 import { ControlGroup } from './ControlGroup';
 import { BAR_HEIGHT, MAX_FONT_SCALE } from './overlayMetrics';
+import { useHasBacking } from './useHasBacking';
 
 /** The title and the window's buttons. Dragging any part of it moves the window. */
 export function OverlayHeader(): ReactElement {
@@ -22,6 +22,7 @@ export function OverlayHeader(): ReactElement {
   const title = useAppStore('playback', (state) => selectTrack(state)?.title ?? 'Cueline');
   const isTranslationEnabled = useAppStore('settings', (state) => state.isTranslationEnabled);
   const isRollerMode = useIsRollerMode();
+  const hasBacking = useHasBacking();
 
   return (
     <View nativeID={DRAG_HANDLE_ID} style={styles.header}>
@@ -32,7 +33,7 @@ export function OverlayHeader(): ReactElement {
           color="textSecondary"
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.title}
+          style={[styles.title, hasBacking && styles.backedTitle]}
         >
           {title}
         </AppText>
@@ -78,5 +79,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
   },
   titleGroup: { flexShrink: 1 },
-  title: { flexShrink: 1, marginLeft: spacing.m, marginRight: spacing.m },
+  title: { flexShrink: 1, marginLeft: 18 },
+  backedTitle: { marginRight: 18 },
 });

@@ -11,7 +11,7 @@ import { OverlayHeader } from './OverlayHeader';
 import { BAR_HEIGHT, OFFSET_SHEET_HEIGHT } from './overlayMetrics';
 import { useOverlayContent } from './useOverlayContent';
 
-const LOCKED_INSET = spacing.xs;
+const LOCKED_INSET = spacing.s;
 
 /** The expanded overlay. While it is locked, only the lyrics show. */
 export function OverlayPanel(): ReactElement {
@@ -26,6 +26,7 @@ export function OverlayPanel(): ReactElement {
   if (sheetTrackId !== null && sheetTrackId !== trackId) setSheetTrackId(null);
   const isSheetOpen = sheetTrackId !== null;
   const bottomBarHeight = isSheetOpen ? OFFSET_SHEET_HEIGHT : BAR_HEIGHT;
+  const bottomInset = isLocked ? LOCKED_INSET : bottomBarHeight;
 
   const bottomBar = isSheetOpen ? (
     <OffsetSheet
@@ -48,12 +49,12 @@ export function OverlayPanel(): ReactElement {
       transparency={transparency}
       hasFadedEdges={isRollerMode && content.kind === 'synced'}
       topInset={isLocked ? LOCKED_INSET : BAR_HEIGHT}
-      bottomInset={isLocked ? LOCKED_INSET : bottomBarHeight}
+      bottomInset={bottomInset}
       controls={
         <>
           {!isLocked && <OverlayHeader />}
           {!isLocked && bottomBar}
-          <Toast root="overlay" bottom={spacing.xs} />
+          <Toast root="overlay" bottom={bottomInset} />
         </>
       }
     >

@@ -2,6 +2,7 @@ import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import {
   ScrollView,
   StyleSheet,
+  View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
@@ -16,7 +17,8 @@ import { useFadeIn } from './useFadeIn';
 import { useListScroll } from './useListScroll';
 
 const SCROLL_EVENT_INTERVAL_MS = 16;
-const FIRST_VISIBLE_BLOCK_ANCHOR = { minIndexForVisible: 0 };
+// Holds the text still when a block above it replaces its estimated height. Index 0 is a spacer.
+const FIRST_VISIBLE_BLOCK_ANCHOR = { minIndexForVisible: 1 };
 
 function clampToBlock(rows: readonly LyricRow[], blockIndex: number, lineIndex: number): number {
   const firstRow = rows[blockIndex * BLOCK_ROW_COUNT];
@@ -65,6 +67,8 @@ export function LyricsList(props: SyncedLyricsProps): ReactElement {
     if (!isDragging.current) releaseBrowsing();
   }
 
+  const spacer = <View collapsable={false} style={{ height: viewportHeight / 2 }} />;
+
   return (
     <Animated.View style={[styles.list, fadeStyle]}>
       <ScrollView
@@ -74,7 +78,6 @@ export function LyricsList(props: SyncedLyricsProps): ReactElement {
         fadingEdgeLength={LIST_FADE_LENGTH}
         showsVerticalScrollIndicator={false}
         overScrollMode="never"
-        contentContainerStyle={{ paddingVertical: viewportHeight / 2 }}
         maintainVisibleContentPosition={isBrowsing ? FIRST_VISIBLE_BLOCK_ANCHOR : undefined}
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         onLayout={(event) => {
@@ -91,6 +94,7 @@ export function LyricsList(props: SyncedLyricsProps): ReactElement {
           releaseBrowsing();
         }}
       >
+        {spacer}
         {Array.from({ length: Math.ceil(rows.length / BLOCK_ROW_COUNT) }, (_, blockIndex) => (
           <ListBlock
             key={blockIndex}
@@ -105,6 +109,7 @@ export function LyricsList(props: SyncedLyricsProps): ReactElement {
             onSeek={seekAndFollow}
           />
         ))}
+        {spacer}
       </ScrollView>
     </Animated.View>
   );

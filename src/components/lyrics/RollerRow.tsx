@@ -1,6 +1,7 @@
 import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
+  interpolate,
   useAnimatedStyle,
   type DerivedValue,
   type SharedValue,
@@ -14,8 +15,9 @@ import { getBackingColor } from './lyricsAppearance';
 import { LyricText } from './LyricText';
 import { RowButton } from './RowButton';
 
-const TRANSLATION_SCALE = 0.62;
 const BACKING_OUTSET = 4;
+/** Keeps a line that has just ended from outshining the next one while it leaves the centre. */
+const MAX_INACTIVE_OPACITY = 0.75;
 // Outside the viewport, because a transparent view still takes touches and accessibility focus.
 const HIDDEN_STYLE = { opacity: 0, transform: [{ translateY: -10_000 }, { scale: 1 }] };
 
@@ -28,7 +30,7 @@ interface RowMotionProps {
 function RowBacking({ rowIndex, position }: RowMotionProps): ReactElement {
   const { colors } = useTheme();
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: Math.max(0, 1 - Math.abs(rowIndex - position.get())),
+    opacity: interpolate(Math.abs(rowIndex - position.get()), [0.4, 1], [1, 0], 'clamp'),
   }));
   return (
     <Animated.View
@@ -56,7 +58,11 @@ export const RollerRow = memo(function RollerRow(props: RollerRowProps): ReactEl
     const placement = computeRowPlacement(layout.get(), rowIndex, position.get());
     if (placement === null) return HIDDEN_STYLE;
     const { offset, scale, opacity } = placement;
-    return { opacity, transform: [{ translateY: offset }, { scale }] };
+    const maxOpacity = isActive ? 1 : MAX_INACTIVE_OPACITY;
+    return {
+      opacity: Math.min(opacity, maxOpacity),
+      transform: [{ translateY: offset }, { scale }],
+    };
   });
 
   useEffect(
@@ -79,14 +85,12 @@ export const RollerRow = memo(function RollerRow(props: RollerRowProps): ReactEl
           <GapDots row={row} isActive={isActive} fontSize={fontSize} />
         ) : (
           <LyricText
+            variant="roller"
             text={row.text}
             translation={row.translation}
             fontSize={fontSize}
-            translationFontSize={fontSize * TRANSLATION_SCALE}
-            fontWeight="700"
-            alignment="center"
             isActive={isActive}
-            hasShadow={hasBacking && !isActive}
+            hasShadow={hasBacking}
           />
         )}
       </RowButton>
@@ -95,7 +99,7 @@ export const RollerRow = memo(function RollerRow(props: RollerRowProps): ReactEl
 });
 
 const styles = StyleSheet.create({
-  // With no vertical inset, the parent centres the row, so the active row needs no measurement to stay centred.
+  // With no vertical inset the parent centres the row, so a resize keeps it centred without JS.
   row: { position: 'absolute', left: spacing.xs, right: spacing.xs, alignItems: 'center' },
   content: { maxWidth: '100%', paddingHorizontal: 10 },
   backing: {

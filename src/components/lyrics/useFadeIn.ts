@@ -28,7 +28,7 @@ export function useFadeIn(content: unknown): FadeIn {
     opacity.set(
       withTiming(1, {
         duration: FADE_DURATION_MS,
-        easing: Easing.inOut(Easing.quad),
+        easing: Easing.out(Easing.quad),
         reduceMotion: ReduceMotion.Never,
       }),
     );

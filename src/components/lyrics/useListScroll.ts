@@ -16,8 +16,8 @@ interface ListScroll {
 }
 
 /**
- * Keeps the row at `targetIndex` centred, unless that is null. The content must be padded by half
- * the viewport's height, which makes the scroll offset equal to the offset at the centre.
+ * Keeps the row at `targetIndex` centred, unless that is null. The content must start with a space of
+ * half the viewport's height, which makes the scroll offset equal to the offset at the centre.
  */
 export function useListScroll(
   scrollViewRef: RefObject<ScrollView | null>,
