@@ -1,47 +1,39 @@
-import '@fontsource/roboto/400.css';
-import '@fontsource/roboto/400-italic.css';
-import '@fontsource/roboto/500.css';
-import '@fontsource/roboto/700.css';
-import './preview/fadingEdge.css';
-import './preview/phone.css';
-import { createRoot } from 'react-dom/client';
-import { Controls } from './preview/Controls';
-import { Phone } from './preview/Phone';
-import { startAutoplay } from './preview/playlist';
-import { ScenarioIndex } from './preview/ScenarioIndex';
-import { scenariosByName } from './preview/scenarioRegistry';
+import { applyInitialState } from './initialState';
 import { restoreSavedState, saveStateOnExit } from './preview/savedState';
-import { createScenarioFakes, playScenario, startScenarioApp } from './preview/scenarioRunner';
-import { reportPhoneAsWindow } from './preview/windowMetrics';
+import type { Scenario } from './preview/scenario';
+import { scenariosByName } from './preview/scenarioRegistry';
+import { showScenarioIndex, startPreview } from './preview/startPreview';
 
-async function startPreview(container: HTMLElement): Promise<void> {
+/** Without `?scenario`, the preview keeps its data and responds at a realistic speed. */
+const PERSISTENT_SCENARIO: Scenario = {
+  prepare(fakes) {
+    restoreSavedState(fakes);
+    saveStateOnExit(fakes);
+    fakes.lyricsProvider.gate.setDelay(250);
+    fakes.translator.downloadGate.setDelay(1500);
+    fakes.billing.buyGate.setDelay(800);
+  },
+};
+
+async function openRequestedScenario(): Promise<void> {
   const query = new URLSearchParams(location.search);
-  const scenarioName = query.get('scenario');
-  const scenario = scenariosByName.get(scenarioName ?? 'default');
-  const root = createRoot(container);
+  const name = query.get('scenario');
+  const theme = query.get('theme');
+  const scenario = name === null ? PERSISTENT_SCENARIO : scenariosByName.get(name);
   if (!scenario) {
-    root.render(<ScenarioIndex unknownName={scenarioName} />);
+    showScenarioIndex(name ?? '');
     return;
   }
 
-  reportPhoneAsWindow();
-  const fakes = await createScenarioFakes(scenario);
-  if (scenarioName === null) {
-    restoreSavedState(fakes);
-    saveStateOnExit(fakes);
-  }
-  const preview = await startScenarioApp(scenario, fakes, query.get('theme'));
-  window.cueline = preview;
-  startAutoplay(fakes.mediaSessions);
-  root.render(
-    <>
-      <Phone {...preview} />
-      <Controls {...preview} scenarioName={scenarioName} />
-    </>,
-  );
-  await playScenario(scenario, preview);
+  await startPreview({
+    ...scenario,
+    async prepare(fakes) {
+      await scenario.prepare?.(fakes);
+      if (theme === 'dark' || theme === 'light') {
+        await applyInitialState(fakes, { settings: { theme } });
+      }
+    },
+  });
 }
 
-const container = document.getElementById('preview');
-if (!container) throw new Error('index.html lacks the element #preview.');
-window.previewReady = startPreview(container);
+window.previewReady = openRequestedScenario();

@@ -23,14 +23,9 @@ const FOREGROUND_LABELS: [Foreground, string][] = [
 ];
 
 const SCENARIO_OPTIONS = {
-  '': 'None (keeps changes)',
+  '': 'None',
   ...Object.fromEntries(scenarioNames.map((name) => [name, name])),
 };
-
-interface ControlsProps {
-  fakes: Fakes;
-  scenarioName: string | null;
-}
 
 function AppSwitcher({ fakes }: { fakes: Fakes }): ReactElement {
   const currentForeground = useForeground(fakes);
@@ -51,7 +46,7 @@ function AppSwitcher({ fakes }: { fakes: Fakes }): ReactElement {
   );
 }
 
-export function Controls({ fakes, scenarioName }: ControlsProps): ReactElement {
+export function Controls({ fakes }: { fakes: Fakes }): ReactElement {
   const isCompact = useStore(windowMetricsStore, (metrics) => metrics.isCompact);
   const [isUnfolded, setIsUnfolded] = useState(false);
   const ToggleIcon = isUnfolded ? X : SlidersHorizontal;
@@ -71,7 +66,7 @@ export function Controls({ fakes, scenarioName }: ControlsProps): ReactElement {
           <section>
             <Select<string>
               label="Scenario"
-              value={scenarioName ?? ''}
+              value={new URLSearchParams(location.search).get('scenario') ?? ''}
               options={SCENARIO_OPTIONS}
               onChange={(name) => {
                 location.search = name && `scenario=${name}`;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { scenarioNames } from './scenarioRegistry';
 
-export function ScenarioIndex({ unknownName }: { unknownName: string | null }): ReactElement {
+export function ScenarioIndex({ unknownName }: { unknownName: string }): ReactElement {
   return (
     <nav className="scenario-index">
       <h1>{unknownName ? `There is no scenario “${unknownName}”` : 'Scenarios'}</h1>

@@ -1,3 +1,4 @@
+import './systemSettings.css';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';

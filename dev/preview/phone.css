@@ -63,6 +63,7 @@ html[data-layout='framed'] {
   position: absolute;
   inset: 0;
   overflow: clip;
+  container: phone / size;
   isolation: isolate;
   border-radius: var(--screen-radius, 0);
   background: #0f0d0b;

@@ -53,6 +53,23 @@
   }
 }
 
+@container phone (orientation: landscape) {
+  .player {
+    display: grid;
+    grid-template: auto minmax(0, 1fr) / 64cqh minmax(0, 1fr);
+    gap: 12px 48px;
+    padding-inline: 48px;
+
+    header {
+      grid-column: span 2;
+    }
+
+    footer {
+      margin: auto 0;
+    }
+  }
+}
+
 .transport {
   display: flex;
   flex-wrap: wrap;
@@ -102,45 +119,6 @@
   time {
     font-size: 12px;
     font-variant-numeric: tabular-nums;
-    opacity: 0.7;
-  }
-}
-
-.system-settings {
-  padding: var(--inset-top) 24px;
-  overflow-y: auto;
-  background: #1b1c20;
-  color: #e4e5ea;
-  font-size: 18px;
-
-  button {
-    flex: none;
-    width: 48px;
-    height: 56px;
-    text-align: left;
-  }
-
-  h1 {
-    font-size: 30px;
-    font-weight: 400;
-  }
-
-  figure {
-    display: grid;
-    justify-items: center;
-    gap: 10px;
-    margin: 16px 0 32px;
-  }
-
-  .field {
-    padding: 20px;
-    border-radius: 24px;
-    background: #2d2f36;
-  }
-
-  p {
-    font-size: 14px;
-    line-height: 20px;
     opacity: 0.7;
   }
 }

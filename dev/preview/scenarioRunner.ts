@@ -44,14 +44,7 @@ export async function createScenarioFakes(scenario: Scenario): Promise<Fakes> {
   return fakes;
 }
 
-export async function startScenarioApp(
-  scenario: Scenario,
-  fakes: Fakes,
-  theme: string | null,
-): Promise<Preview> {
-  if (theme === 'dark' || theme === 'light') {
-    await applyInitialState(fakes, { settings: { theme } });
-  }
+export async function startScenarioApp(scenario: Scenario, fakes: Fakes): Promise<Preview> {
   startSong(scenario, fakes);
   await scenario.prepare?.(fakes);
   const config = { ...FAKE_CONFIG, ...scenario.config };
