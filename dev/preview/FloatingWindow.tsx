@@ -13,6 +13,10 @@ interface FloatingWindowProps {
   children: ReactNode;
 }
 
+function preventDefault(event: Event): void {
+  event.preventDefault();
+}
+
 /** Like the native window, hit-tests a handle by its rectangle. */
 function isInsideHandle(handleId: string, event: ReactPointerEvent): boolean {
   return [...event.currentTarget.querySelectorAll(`#${handleId}`)].some((handle) => {
@@ -59,6 +63,8 @@ export function FloatingWindow({
     window.addEventListener('pointermove', updateGesture, options);
     window.addEventListener('pointerup', endGesture, options);
     window.addEventListener('pointercancel', endGesture, options);
+    // The browser would start dragging an image that the moving window uncovers.
+    window.addEventListener('dragstart', preventDefault, options);
   }
 
   return (
