@@ -1,15 +1,35 @@
 // The list is split into blocks of rows. A block far from the viewport is an empty view of the
 // block's height. Lengths are in dp, from the top of the first row.
+import { clampNumber } from './clampNumber';
 
 export const BLOCK_ROW_COUNT = 32;
+/** More than half of the tallest window holds. */
+const MOUNTED_ROW_RADIUS = 16;
 
 export interface ListHeights {
   rows: Map<number, number>;
   blocks: Map<number, number>;
 }
 
-export function getBlockIndex(rowIndex: number): number {
+function getBlockIndex(rowIndex: number): number {
   return Math.floor(rowIndex / BLOCK_ROW_COUNT);
+}
+
+/**
+ * Returns how many of a block's leading rows to mount. Ahead of `centerIndex` the count grows by one
+ * row per line, so that no line change has to mount a whole block.
+ */
+export function countMountedRows(
+  blockIndex: number,
+  centerIndex: number,
+  browsedBlockIndex: number | null,
+): number {
+  if (browsedBlockIndex !== null && Math.abs(blockIndex - browsedBlockIndex) <= 1) {
+    return BLOCK_ROW_COUNT;
+  }
+  if (blockIndex < getBlockIndex(centerIndex - MOUNTED_ROW_RADIUS)) return 0;
+  const endIndex = centerIndex + MOUNTED_ROW_RADIUS + 1;
+  return clampNumber(endIndex - blockIndex * BLOCK_ROW_COUNT, 0, BLOCK_ROW_COUNT);
 }
 
 function sumHeights(heights: Map<number, number>, startIndex: number, endIndex: number): number {

@@ -10,8 +10,8 @@ interface ListBlockProps extends LyricsAppearance {
   /** All rows of the list. */
   rows: readonly LyricRow[];
   blockIndex: number;
-  /** False leaves an empty view of the last measured height. */
-  hasContent: boolean;
+  /** Below the block's row count, empty space makes up the last measured height. */
+  mountedRowCount: number;
   /** Clamped to just outside the block, so that a line change elsewhere does not render it. */
   activeLineIndex: number;
   onMeasureBlock: (blockIndex: number, height: number) => void;
@@ -25,33 +25,33 @@ function getRowPhase(row: LyricRow, activeLineIndex: number): RowPhase {
 }
 
 export const ListBlock = memo(function ListBlock(props: ListBlockProps): ReactElement {
-  const { blockIndex, hasContent, activeLineIndex, onMeasureBlock } = props;
+  const { blockIndex, mountedRowCount, activeLineIndex, onMeasureBlock } = props;
   const firstIndex = blockIndex * BLOCK_ROW_COUNT;
   const blockRows = props.rows.slice(firstIndex, firstIndex + BLOCK_ROW_COUNT);
+  const isComplete = mountedRowCount >= blockRows.length;
   const [height, setHeight] = useState(blockRows.length * sizes.overlayTouchTarget);
 
   return (
     <View
       collapsable={false}
-      style={!hasContent && { height }}
+      style={!isComplete && { minHeight: height }}
       onLayout={({ nativeEvent: { layout } }) => {
-        setHeight(layout.height);
+        if (isComplete) setHeight(layout.height);
         onMeasureBlock(blockIndex, layout.height);
       }}
     >
-      {hasContent &&
-        blockRows.map((row, offset) => (
-          <ListRow
-            key={row.lineIndex}
-            row={row}
-            rowIndex={firstIndex + offset}
-            phase={getRowPhase(row, activeLineIndex)}
-            fontSize={props.fontSize}
-            hasBacking={props.hasBacking}
-            onMeasure={props.onMeasureRow}
-            onSeek={props.onSeek}
-          />
-        ))}
+      {blockRows.slice(0, mountedRowCount).map((row, offset) => (
+        <ListRow
+          key={row.lineIndex}
+          row={row}
+          rowIndex={firstIndex + offset}
+          phase={getRowPhase(row, activeLineIndex)}
+          fontSize={props.fontSize}
+          hasBacking={props.hasBacking}
+          onMeasure={props.onMeasureRow}
+          onSeek={props.onSeek}
+        />
+      ))}
     </View>
   );
 });

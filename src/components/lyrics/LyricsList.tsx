@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { clampNumber } from '@/core/clampNumber';
-import { BLOCK_ROW_COUNT, getBlockIndex } from '@/core/listGeometry';
+import { BLOCK_ROW_COUNT, countMountedRows } from '@/core/listGeometry';
 import { findRowFocus, type LyricRow } from '@/core/lyricRows';
 import { ListBlock } from './ListBlock';
 import { LIST_FADE_LENGTH, type SyncedLyricsProps } from './lyricsAppearance';
@@ -45,20 +45,6 @@ export function LyricsList(props: SyncedLyricsProps): ReactElement {
     scrollViewRef,
     isBrowsing ? null : centerIndex,
   );
-
-  const centerBlockIndex = getBlockIndex(centerIndex);
-  // Mounting a neighbouring block must not delay the highlight.
-  const preloadedBlockIndex = useDeferredValue(centerBlockIndex);
-
-  function hasContent(blockIndex: number): boolean {
-    const isNear = (index: number | null): boolean =>
-      index !== null && Math.abs(blockIndex - index) <= 1;
-    return (
-      blockIndex === centerBlockIndex ||
-      isNear(preloadedBlockIndex) ||
-      (isBrowsing && isNear(browsedBlockIndex))
-    );
-  }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const blockIndex = findBrowsedBlock(nativeEvent);
@@ -100,7 +86,11 @@ export function LyricsList(props: SyncedLyricsProps): ReactElement {
             key={blockIndex}
             rows={rows}
             blockIndex={blockIndex}
-            hasContent={hasContent(blockIndex)}
+            mountedRowCount={countMountedRows(
+              blockIndex,
+              centerIndex,
+              isBrowsing ? browsedBlockIndex : null,
+            )}
             activeLineIndex={clampToBlock(rows, blockIndex, activeLineIndex)}
             fontSize={fontSize}
             hasBacking={hasBacking}

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { computeRowCenter, findBlockAtOffset, type ListHeights } from '@/core/listGeometry';
 
 const OFFSET_TOLERANCE = 1;
-const MAX_ANIMATED_DISTANCE = 900;
+const MAX_ANIMATED_DISTANCE = 480;
 
 interface ListScroll {
   measureRow: (rowIndex: number, height: number) => void;
