@@ -40,7 +40,7 @@ export function createLibraryItem(
     content: getResultContent(createSongResult(song)),
     origin: { kind: 'provider', baseUrl: FAKE_BASE_URL, resultId: song.id },
     manualMatch,
-    now: Date.now() - ageDays * DAY_MS,
+    now: Date.now() - Math.round(ageDays * DAY_MS),
   });
   return { track, entry };
 }
