@@ -5,7 +5,7 @@ const LYRICS_SOURCE: Scenario = {
 };
 
 export const scenarios: Scenarios = {
-  settings: { screen: 'Settings', settings: { globalOffsetMs: 300, autoShow: true } },
+  settings: { screen: 'Settings', settings: { globalOffsetMs: 300 } },
   'settings-roller': { screen: 'Settings', isPremium: true, settings: { mode: 'roller' } },
   'settings-largest': {
     screen: 'Settings',

@@ -8,7 +8,7 @@ import { useTheme } from '@/theme/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-const TRACK_ALPHA = 0.3;
+const TRACK_ALPHA = 0.22;
 
 interface SliderRowProps {
   title: string;
@@ -36,6 +36,8 @@ export function SliderRow({
 }: SliderRowProps): ReactElement {
   const { colors } = useTheme();
   const isDragging = useRef(false);
+  // Slider treats a `value` of 0 as absent, so it gets a range in which 0 can only be the minimum.
+  const shift = Math.max(0, -range.min);
   return (
     <View style={styles.row}>
       <View importantForAccessibility="no-hide-descendants" style={styles.labels}>
@@ -47,9 +49,9 @@ export function SliderRow({
       <View style={styles.controls}>
         <Slider
           accessibilityLabel={`${title}, ${valueText}`}
-          value={value}
-          minimumValue={range.min}
-          maximumValue={range.max}
+          value={value + shift}
+          minimumValue={range.min + shift}
+          maximumValue={range.max + shift}
           step={step}
           thumbSize={20}
           thumbTintColor={colors.accent}
@@ -59,13 +61,14 @@ export function SliderRow({
           onSlidingStart={() => {
             isDragging.current = true;
           }}
-          onValueChange={(newValue) => {
+          onValueChange={(position) => {
+            const newValue = position - shift;
             if (isDragging.current) onPreview(newValue);
             else if (newValue !== value) onCommit(newValue);
           }}
-          onSlidingComplete={(newValue) => {
+          onSlidingComplete={(position) => {
             isDragging.current = false;
-            onCommit(newValue);
+            onCommit(position - shift);
           }}
         />
         {resetValue !== undefined && (
