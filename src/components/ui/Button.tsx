@@ -52,6 +52,7 @@ export function Button({
       onPress={onPress}
       style={({ pressed }) => [
         styles.target,
+        !isLarge && styles.compactTarget,
         pressed && styles.pressed,
         isDisabled && styles.disabled,
       ]}
@@ -83,6 +84,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
+  compactTarget: { paddingVertical: spacing.xxs },
   pill: { justifyContent: 'center', paddingVertical: spacing.xs, borderRadius: radii.pill },
   large: { minHeight: 52, paddingHorizontal: spacing.xl },
   compact: { minHeight: 36, paddingHorizontal: spacing.m },

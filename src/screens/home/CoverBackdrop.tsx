@@ -18,21 +18,25 @@ export function CoverBackdrop({ trackId, artworkUri }: CoverBackdropProps): Reac
   const { LinearGradient } = useApp();
   const { colors, isDark } = useTheme();
   const { header, body, footer } = COVER_SCRIM_ALPHAS[isDark ? 'dark' : 'light'];
+  // Opacity supplies the header's share of the scrim: an opaque cover shows along rounded corners.
+  const coverOpacity = 1 - header;
+  const remainingAlphas = [header, body, footer].map((alpha) => 1 - (1 - alpha) / coverOpacity);
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <View style={[styles.cover, isDark && styles.saturated]}>
-        <LinearGradient
-          colors={getCoverGradient(trackId)}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 1 }}
-          style={StyleSheet.absoluteFill}
-        />
-        {artworkUri !== null && (
+      <View style={[styles.cover, { opacity: coverOpacity }, isDark && styles.saturated]}>
+        {artworkUri === null ? (
+          <LinearGradient
+            colors={getCoverGradient(trackId)}
+            start={{ x: 0, y: 0 }}
+            end={{ x: 1, y: 1 }}
+            style={styles.cover}
+          />
+        ) : (
           <Image source={{ uri: artworkUri }} blurRadius={BLUR_RADIUS} style={styles.image} />
         )}
       </View>
       <LinearGradient
-        colors={[header, body, footer].map((alpha) => applyAlpha(colors.surface, alpha))}
+        colors={remainingAlphas.map((alpha) => applyAlpha(colors.surface, alpha))}
         locations={COVER_SCRIM_LOCATIONS}
         style={StyleSheet.absoluteFill}
       />

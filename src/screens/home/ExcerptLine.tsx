@@ -2,9 +2,15 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { computeLineHeight, isRightToLeft } from '@/core/textScript';
 
-const FONT_SIZE = 17;
-const ACTIVE_FONT_SIZE = 24;
+const LONG_TEXT_LENGTH = 42;
 const NO_BREAK_SPACE = '\u00A0';
+
+function getTextMetrics(text: string, isActive: boolean): { fontSize: number; lineCount: number } {
+  if (!isActive) return { fontSize: 17, lineCount: 1 };
+  return text.length > LONG_TEXT_LENGTH
+    ? { fontSize: 19, lineCount: 3 }
+    : { fontSize: 24, lineCount: 2 };
+}
 
 interface ExcerptLineProps {
   /** A line without text keeps its height. */
@@ -18,12 +24,12 @@ export function ExcerptLine({
   opacity = 1,
   isActive = false,
 }: ExcerptLineProps): ReactElement {
-  const fontSize = isActive ? ACTIVE_FONT_SIZE : FONT_SIZE;
+  const { fontSize, lineCount } = getTextMetrics(text, isActive);
   return (
     <AppText
       variant="title"
       color={isActive ? 'accentText' : 'textPrimary'}
-      numberOfLines={isActive ? 2 : 1}
+      numberOfLines={lineCount}
       style={{
         fontSize,
         lineHeight: computeLineHeight(text, fontSize),

@@ -66,10 +66,10 @@ describe('the now-playing card', () => {
     expect(screen.getByText('1:33')).toBeOnTheScreen();
   });
 
-  it('shows no times when the player reports none', async () => {
+  it('says so when the player reports no position', async () => {
     await renderHome({ sessions: [buildSession({ positionMs: null, durationMs: null })] });
 
-    expect(screen.getAllByText('–:––')).toHaveLength(2);
+    expect(screen.getByText("This player doesn't share its position")).toBeOnTheScreen();
   });
 
   it('minimizes the overlay to open the search', async () => {

@@ -13,7 +13,7 @@ import { TrackHeader } from './TrackHeader';
 import { TrackProgress } from './TrackProgress';
 
 /** Fits the tallest excerpt at the default font scale, so that the card keeps its height. */
-const EXCERPT_MIN_HEIGHT = 180;
+const EXCERPT_MIN_HEIGHT = 192;
 
 export function NowPlayingCard(): ReactElement {
   const nowPlaying = useAppStore('playback', (state) => state.nowPlaying);

@@ -11,7 +11,7 @@ import { hasAllPermissions } from '@/stores/hasAllPermissions';
 import type { OverlayStoreState } from '@/stores/overlayStore';
 
 const STATE_DETAILS: Record<OverlayStoreState['state'], string> = {
-  hidden: 'Show them over other apps',
+  hidden: 'Show over other apps',
   expanded: 'Showing over other apps',
   minimized: 'Minimized to one line',
   locked: 'Showing over other apps',

@@ -2,7 +2,7 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { GeneratedCover, getCoverRadius } from '@/components/ui/GeneratedCover';
 import type { Track } from '@/core/model';
@@ -12,6 +12,8 @@ import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 const COVER_SIZE = 84;
+/** With less space at the default font scale, the texts move below the cover. */
+const TEXTS_MIN_WIDTH = 130;
 
 const PLAYBACK_ICONS = { Playing: AudioLines, Buffering: Hourglass, Paused: Pause };
 
@@ -28,6 +30,7 @@ interface TrackHeaderProps {
 
 export function TrackHeader({ track, playerLabel, artworkUri }: TrackHeaderProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const playbackLabel = useAppStore('playback', selectPlaybackLabel);
   const PlaybackIcon = PLAYBACK_ICONS[playbackLabel];
   return (
@@ -36,11 +39,13 @@ export function TrackHeader({ track, playerLabel, artworkUri }: TrackHeaderProps
         <GeneratedCover id={track.id} title={track.title} size={COVER_SIZE} />
         {artworkUri !== null && <Image source={{ uri: artworkUri }} style={styles.artwork} />}
       </View>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: TEXTS_MIN_WIDTH * fontScale }]}>
         <AppText variant="title" numberOfLines={2} style={styles.title}>
           {track.title || 'Untitled'}
         </AppText>
-        <AppText numberOfLines={1}>{track.artist || 'Unknown artist'}</AppText>
+        <AppText numberOfLines={1} style={styles.artist}>
+          {track.artist || 'Unknown artist'}
+        </AppText>
         <View style={styles.player}>
           <PlaybackIcon size={14} color={colors.accentText} />
           <AppText variant="detail" numberOfLines={1} style={styles.playerText}>
@@ -54,15 +59,24 @@ export function TrackHeader({ track, playerLabel, artworkUri }: TrackHeaderProps
 
 const styles = StyleSheet.create({
   // The minimum height fits a title of two lines.
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.m, minHeight: 92 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    gap: spacing.m,
+    minHeight: 92,
+  },
   artwork: {
     position: 'absolute',
     width: COVER_SIZE,
     height: COVER_SIZE,
     borderRadius: getCoverRadius(COVER_SIZE),
   },
-  texts: { flex: 1 },
-  title: { lineHeight: 24 },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  // A right-to-left name stays beside the cover.
+  title: { lineHeight: 24, textAlign: 'left' },
+  artist: { textAlign: 'left' },
   player: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: spacing.xxs },
   playerText: { flex: 1 },
 });

@@ -8,14 +8,8 @@ import { useApp } from '@/hooks/useApp';
 import type { PlaybackStoreState } from '@/stores/playbackStore';
 import { spacing } from '@/theme/tokens';
 
-const UNKNOWN_TIME_TEXT = '–:––';
-
 function readPosition({ playback }: PlaybackStoreState): number | null {
   return playback && computePosition(playback, Date.now());
-}
-
-function formatTime(timeMs: number | null): string {
-  return timeMs === null ? UNKNOWN_TIME_TEXT : formatDuration(timeMs);
 }
 
 /** Updates with each poll of the player. */
@@ -42,10 +36,12 @@ export function TrackProgress({ durationMs }: { durationMs: number | null }): Re
       />
       <View style={styles.times}>
         <AppText variant="caption" color="textSecondary" style={styles.time}>
-          {formatTime(positionMs)}
+          {positionMs === null
+            ? "This player doesn't share its position"
+            : formatDuration(positionMs)}
         </AppText>
         <AppText variant="caption" color="textSecondary" style={styles.time}>
-          {formatTime(durationMs)}
+          {durationMs === null ? '' : formatDuration(durationMs)}
         </AppText>
       </View>
     </View>
@@ -55,5 +51,5 @@ export function TrackProgress({ durationMs }: { durationMs: number | null }): Re
 const styles = StyleSheet.create({
   progress: { gap: spacing.xs },
   times: { flexDirection: 'row', justifyContent: 'space-between' },
-  time: { fontVariant: ['tabular-nums'] },
+  time: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

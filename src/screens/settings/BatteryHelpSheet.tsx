@@ -10,7 +10,7 @@ import { spacing } from '@/theme/tokens';
 const STEPS = [
   'In App info, open Battery.',
   'Choose Unrestricted, or allow background use.',
-  'If your phone has Autostart or App launch, allow that too.',
+  'Allow Autostart too, if your phone has it.',
 ];
 
 interface BatteryHelpSheetProps {
