@@ -5,7 +5,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -39,17 +39,21 @@ export function AppNavigator(): ReactElement {
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [colors, isDark]);
 
+  const reportCurrentScreen = useCallback(() => {
+    controllers.navigation.setCurrentScreen(navigationRef.getCurrentRoute()?.name ?? null);
+  }, [controllers, navigationRef]);
+
   useEffect(() => {
     if (!isReady) return;
     if (requestedScreen === null) {
-      controllers.navigation.setCurrentScreen(navigationRef.getCurrentRoute()?.name ?? null);
+      reportCurrentScreen();
       return;
     }
     const routes = getRoutesForRequest(navigationRef.getRootState()?.routes ?? [], requestedScreen);
     navigationRef.reset({ index: routes.length - 1, routes });
     controllers.navigation.setCurrentScreen(requestedScreen.name);
     controllers.navigation.clearRequestedScreen();
-  }, [controllers, isReady, navigationRef, requestedScreen]);
+  }, [controllers, isReady, navigationRef, reportCurrentScreen, requestedScreen]);
 
   useEffect(
     () => () => {
@@ -65,9 +69,7 @@ export function AppNavigator(): ReactElement {
       onReady={() => {
         setIsReady(true);
       }}
-      onStateChange={() => {
-        controllers.navigation.setCurrentScreen(navigationRef.getCurrentRoute()?.name ?? null);
-      }}
+      onStateChange={reportCurrentScreen}
     >
       <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeScreen} />

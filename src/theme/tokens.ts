@@ -1,4 +1,4 @@
-export const spacing = { xxs: 4, xs: 8, s: 12, m: 16, l: 20, xl: 24, xxl: 32 };
+export const spacing = { xxs: 4, xs: 8, s: 12, m: 16, l: 20, xl: 24 };
 
 export const radii = { tile: 10, input: 14, card: 20, overlay: 24, hero: 28, pill: 999 };
 

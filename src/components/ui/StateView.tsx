@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '@/theme/tokens';
 import { tones, type Tone } from '@/theme/tones';
 import { useTheme } from '@/theme/useTheme';
@@ -8,18 +8,17 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 
 interface StateViewProps {
-  /** Without an icon, a spinner shows. */
-  icon?: LucideIcon;
+  icon: LucideIcon;
   tone?: Tone;
   title: string;
-  detail?: string;
+  detail: string;
   /** The first is the primary action. */
   actions?: readonly { label: string; onPress: () => void }[];
   /** Omits the icon's circle and the padding, for the overlay and the inside of a card. */
   isCompact?: boolean;
 }
 
-/** A loading, empty or error state, centred in the space that is left in its parent. */
+/** An empty or error state, centred in its parent's free space. Loading uses `SkeletonBar`. */
 export function StateView({
   icon: Icon,
   tone = 'accent',
@@ -33,11 +32,7 @@ export function StateView({
   return (
     <View style={[styles.state, !isCompact && styles.spacious]}>
       <View style={!isCompact && [styles.circle, { backgroundColor: colors[container] }]}>
-        {Icon ? (
-          <Icon size={isCompact ? 22 : 26} color={colors[content]} />
-        ) : (
-          <ActivityIndicator aria-hidden color={colors[content]} />
-        )}
+        <Icon size={isCompact ? 22 : 26} color={colors[content]} />
       </View>
       <View
         accessible
@@ -47,11 +42,10 @@ export function StateView({
         <AppText variant={isCompact ? 'bodyStrong' : 'heading'} style={styles.text}>
           {title}
         </AppText>
-        {detail !== undefined && (
-          <AppText variant="detail" color="textSecondary" style={styles.text}>
-            {detail}
-          </AppText>
-        )}
+
+        <AppText variant="detail" color="textSecondary" style={styles.text}>
+          {detail}
+        </AppText>
       </View>
       {actions.length > 0 && (
         <View style={styles.actions}>
