@@ -9,8 +9,8 @@ import { BrowseMarker } from './BrowseMarker';
 import type { SyncedLyricsProps } from './lyricsAppearance';
 import { RollerDragArea } from './RollerDragArea';
 import { RollerRow } from './RollerRow';
-import { useBrowsing } from './useBrowsing';
 import { useFadeIn } from './useFadeIn';
+import { useRollerBrowsing } from './useRollerBrowsing';
 import { useRollerLayout } from './useRollerLayout';
 import { useRollerPosition } from './useRollerPosition';
 
@@ -38,7 +38,7 @@ export function Roller(props: SyncedLyricsProps): ReactElement {
   const fontSize = props.fontSize * ACTIVE_FONT_SCALE;
   const { centerIndex, isCenterActive } = findRowFocus(rows, activeLineIndex);
 
-  const { isBrowsing, holdBrowsing, releaseBrowsing, seekAndFollow } = useBrowsing(onSeek);
+  const { isBrowsing, holdBrowsing, releaseBrowsing, seekAndFollow } = useRollerBrowsing(onSeek);
   const { fadeStyle, restartFade } = useFadeIn(rows);
   const position = useRollerPosition(isBrowsing ? null : centerIndex, restartFade);
   const browsedIndex = useBrowsedIndex(position, isBrowsing);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import {
@@ -33,24 +33,12 @@ export function RollerDragArea(props: RollerDragAreaProps): ReactElement {
   const { position, layout, onDragStart, onDragEnd, children } = props;
   const lastIndex = props.rowCount - 1;
 
-  const [isDragging, setIsDragging] = useState(false);
-
-  function startDrag(): void {
-    setIsDragging(true);
-    onDragStart();
-  }
-
-  function endDrag(): void {
-    setIsDragging(false);
-    onDragEnd();
-  }
-
   const panGesture = usePanGesture({
     testID: 'roller-drag',
     activeOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onActivate: () => {
       cancelAnimation(position);
-      scheduleOnRN(startDrag);
+      scheduleOnRN(onDragStart);
     },
     onUpdate: ({ changeY }) => {
       const current = position.get();
@@ -63,13 +51,13 @@ export function RollerDragArea(props: RollerDragAreaProps): ReactElement {
       const velocity = -velocityY / computeRowPitch(layout.get(), current);
       const index = clampNumber(Math.round(current + velocity * MOMENTUM_SECONDS), 0, lastIndex);
       position.set(withSpring(index, { ...SNAP_SPRING, velocity }));
-      scheduleOnRN(endDrag);
+      scheduleOnRN(onDragEnd);
     },
   });
 
   return (
     <GestureDetector gesture={panGesture}>
-      <View collapsable={false} style={[styles.area, isDragging && styles.dragging]}>
+      <View collapsable={false} style={styles.area}>
         {children}
       </View>
     </GestureDetector>
@@ -78,6 +66,4 @@ export function RollerDragArea(props: RollerDragAreaProps): ReactElement {
 
 const styles = StyleSheet.create({
   area: { flex: 1 },
-  // A row moves with the pointer, so the release would otherwise count as a press on it.
-  dragging: { pointerEvents: 'box-only' },
 });
