@@ -33,6 +33,10 @@ describe('titles', () => {
     'Amber Tram - Live - 2011 Remaster',
     'Amber Tram - En Vivo Desde El Puerto',
     'Amber Tram - Ao Vivo',
+    'Amber Tram - En Directo en El Puerto',
+    'Amber Tram - 50th Anniversary',
+    'Amber Tram - Ремикс',
+    'Amber Tram 🅴',
     'Amber Tram - Versión Acústica',
     'Amber Tram - Recorded at Granary Studios',
     'Amber Tram - Slowed + Reverb',
@@ -168,6 +172,9 @@ describe('uploads', () => {
     ['Quill Harbor "Amber Tram"', 'Quill Harbor'],
     ['Quill Harbor | Amber Tram', 'Quill Harbor'],
     ['Quill Harbor: Amber Tram', 'Quill Harbor'],
+    ['Quill Harbor- Amber Tram', 'Quill Harbor'],
+    ['Quill Harbor - Amber Tram (Official Video) 2019', 'Night Uploads'],
+    ['Quill Harbor - Amber Tram Official Video 2019 - YouTube', 'youtube.com'],
     ['Amber Tram / Quill Harbor MV', 'Quill Harbor'],
     ['Amber Tram - Quill Harbor (Video Oficial)', 'Quill Harbor Oficial'],
     ['Amber Tram - Live', 'Quill Harbor'],
@@ -188,6 +195,11 @@ describe('uploads', () => {
     expect(normalize(`Quill Harbor - ${title}`, SONG.artist, YOUTUBE).title).toBe(title);
   });
 
+  it('reads a labelled upload in YouTube Music', () => {
+    const title = 'Quill Harbor - Amber Tram (Audio)';
+    expect(normalize(title, 'Night Uploads', YOUTUBE_MUSIC)).toEqual(SONG);
+  });
+
   it('keeps a quotation that is part of the title', () => {
     expect(normalize('Say "Amber"', SONG.artist, YOUTUBE).title).toBe('Say "Amber"');
   });
@@ -206,6 +218,7 @@ describe('files and streams', () => {
     ['1-03 Quill Harbor - Amber Tram.m4a', ''],
     ['Quill_Harbor_-_Amber_Tram_(320kbps).mp3', '<unknown>'],
     ['Quill Harbor - Amber Tram (Official Video)', '<unknown>'],
+    ['Quill Harbor - Night Lines - 03 Amber Tram.mp3', ''],
     ['03 Amber Tram.opus', 'Quill Harbor'],
     ['03 - Amber Tram', 'Quill Harbor'],
     ['Quill Harbor - Amber Tram', 'Quill Harbor'],

@@ -10,12 +10,12 @@ const YEAR = '(?:19|20)\\d\\d';
 /** Name an edition after any words, as in "Radio Edit" or "Dunmere Remix". */
 const EDITION_NOUNS = joinAlternatives(
   're-?master(?:ed|izad[oa]|isée?|izzat[oa])?|re-?recorded|recording|sessions?',
-  'version|versión|versão|versione|ver\\.?|edition|edit',
-  '(?:re-?)?mix|rmx|rework|bootleg|mashup',
-  'mono|stereo|explicit|deluxe|extended|bonus track|spotify singles',
+  'version|versión|versão|versione|ver\\.?|edition|edit(?:ed)?|\\d\\dth anniversary',
+  'mix|re-?mix(?:ed)?|rmx|rework|bootleg|mashup|ремикс|ремастер|версия',
+  'mono|stereo|explicit|deluxe|extended|bonus track|spotify singles|amazon (?:music )?original',
   'en vivo|ao vivo|en directo|dal vivo|unplugged',
-  'acoustic|acústic[oa]|acoustique|instrumental|a ?capp?ella|karaoke|off vocal',
-  'demo|outtake|take \\d{1,2}|sped up|slowed(?: down)?|reverb(?:ed)?|nightcore',
+  'acoustic|acústic[oa]|acoustique|instrumental|inst\\.|orchestral|a ?capp?ella|karaoke|off vocal',
+  'demo(?: \\d)?|outtake|take \\d{1,2}|alternate take|sped up|slowed(?: down)?|reverb(?:ed)?|nightcore',
   'soundtrack|ost|tv size',
 );
 
@@ -28,7 +28,7 @@ const EDITION_QUALIFIERS = joinAlternatives(
 
 /** Name an edition before any words, as in "Live at Harrowick Hall". */
 const EDITION_OPENINGS = joinAlternatives(
-  '(?:live|recorded|en vivo|ao vivo) (?:(?:at|in|from|on|en|em|no|na|desde|aus|à) |[@/(\\d])',
+  '(?:live|recorded|en vivo|ao vivo|en directo) (?:(?:at|in|from|on|en|em|no|na|desde|aus|à) |[@/(\\d])',
   'live[,/;]|recorded live|remastered |remix(?:ed)? by |versi(?:on|ón|one) |versão ',
   '(?:theme |music )?from (?:["“\'‘]|the (?:original|motion|film|movie|series|musical|album))',
 );
@@ -59,7 +59,7 @@ const WHOLE_VIDEO_LABEL_PATTERN = new RegExp(
 
 /** Matches up to three labels, such as " Official Video HD", at the end of a title. */
 export const TRAILING_VIDEO_LABELS_PATTERN = new RegExp(
-  `(?: [-–—|])?(?:(?: |(?<=[」』》]))${VIDEO_LABELS}){1,3}$`,
+  `(?: [-–—|])?(?:(?: |(?<=[」』》]))${VIDEO_LABELS}){1,3}(?: ${YEAR})?$`,
   'i',
 );
 

@@ -16,7 +16,9 @@ const replaceUnderscores: NameRule = (title) => title.replace(/[_ ]+/g, ' ');
 const removeTrackNumber = createRemovalRule(
   /^(?:\d-)?(?:\d{1,2}(?: - |\.(?=\D))|0\d[ -])|^\d-\d\d /,
 );
-const FILE_NAME_RULES = [removeFileExtension, replaceUnderscores, removeTrackNumber];
+/** Reads "Artist - Album - 03 Title" as "Artist - Title". */
+const removeAlbum = createRemovalRule(/(?<= - )[^-]{1,100} - \d\d (?:- )?/);
+const FILE_NAME_RULES = [removeFileExtension, replaceUnderscores, removeTrackNumber, removeAlbum];
 
 function isUpload({ title, artist, sourcePackage }: TrackMetadata): boolean {
   if (TOPIC_CHANNEL_PATTERN.test(artist)) return false;

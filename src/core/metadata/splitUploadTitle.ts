@@ -8,16 +8,19 @@ import type { TrackNames } from './trackNames';
 
 /** Words that mark a title as that of a video. */
 export const VIDEO_MARKER_PATTERN =
-  /\b(?:official|oficial|officiel|lyrics?|m\/?v|music video|visuali[sz]er)\b/i;
+  /\b(?:official|oficial|officiel|lyrics?|m\/?v|music video|visuali[sz]er)\b|[([](?:audio|video)[)\]]/i;
 
 /** These separate the two names only when one of them is the channel's. */
-const WEAK_SEPARATOR_PATTERN = / [|/~•] |: |[｜／]/;
+const WEAK_SEPARATOR_PATTERN = / [|/~•] |[-:] | -|[｜／]/;
 const CJK_QUOTATION_PATTERN = /^([^「『《]*)[「『《]([^」』》]+)[」』》]/;
 const FINAL_QUOTATION_PATTERN = /^(?:(.{1,100}?) )?['"“‘](.+)['"”’]$/;
 
 const removeAnnouncement = createRemovalRule(/^(?:premiere|exclusive|free download): /i);
 const removeHashtags = createSuffixRule(/ #\p{L}/u);
-const removeEmoji = createSuffixRule(/(?<=[)\]] ?)\p{Extended_Pictographic}/u);
+const removeSiteName = createRemovalRule(/ - YouTube$/);
+const removeEmojiOrYearAfterBrackets = createSuffixRule(
+  /(?<=[)\]] ?)(?:\p{Extended_Pictographic}|\d{4}$)/u,
+);
 const removeSeriesName = createSuffixRule(/ (?:\||\/\/) |｜/);
 const removeVideoLabels = createRemovalRule(TRAILING_VIDEO_LABELS_PATTERN);
 const replaceUnderscoreSeparator: NameRule = (title) => title.replace(' _ ', ' - ');
@@ -29,7 +32,8 @@ const replaceQuotingBrackets: NameRule = (title) =>
 const UPLOAD_RULES: readonly NameRule[] = [
   removeAnnouncement,
   removeHashtags,
-  removeEmoji,
+  removeSiteName,
+  removeEmojiOrYearAfterBrackets,
   replaceUnderscoreSeparator,
   replaceQuotingBrackets,
   removeBracketGroups,

@@ -23,11 +23,13 @@ function removeEnclosedEdition(title: string): string {
 }
 
 const removePaddedTrackNumber = createRemovalRule(/^0\d(?: -|\.) /);
+const removeExplicitSymbol = createRemovalRule(/[🅴🄴Ⓔ]$/u);
 const removeGuestCredit = createSuffixRule(GUEST_CREDIT_PATTERN);
 
 // Removing a suffix can leave a bracket group at the end, so that rule runs twice.
 const TITLE_RULES: readonly NameRule[] = [
   removePaddedTrackNumber,
+  removeExplicitSymbol,
   removeBracketGroups,
   removeEnclosedEdition,
   removeDashSuffixes,
