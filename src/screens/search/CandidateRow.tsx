@@ -8,6 +8,7 @@ import { formatDuration } from '@/core/formatDuration';
 import type { LyricsResult } from '@/core/model';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
+import { CandidateFacts } from './CandidateFacts';
 import { describeDurationDifference, getFirstLine } from './describeCandidate';
 
 interface CandidateRowProps {
@@ -30,7 +31,7 @@ export const CandidateRow = memo(function CandidateRow({
 }: CandidateRowProps): ReactElement {
   const { colors } = useTheme();
   const duration =
-    result.durationMs === null ? 'Length unknown' : formatDuration(result.durationMs);
+    result.durationMs === null ? 'length unknown' : formatDuration(result.durationMs);
   const difference = describeDurationDifference(result.durationMs, trackDurationMs);
   const kind = result.synced ? 'Synced' : 'Plain';
   const firstLine = getFirstLine(result);
@@ -60,31 +61,7 @@ export const CandidateRow = memo(function CandidateRow({
           <AppText variant="bodyStrong" numberOfLines={2} style={styles.line}>
             {title}
           </AppText>
-          <View style={styles.facts}>
-            {artist !== '' && (
-              <AppText
-                variant="detail"
-                color="textSecondary"
-                numberOfLines={1}
-                style={styles.artist}
-              >
-                {artist}
-              </AppText>
-            )}
-            <AppText variant="detail" color="textSecondary" style={styles.duration}>
-              {artist !== '' && '\u00a0· '}
-              {duration}
-              {difference && ' · '}
-              {difference && (
-                <AppText
-                  variant={difference.isWithinTolerance ? 'detailStrong' : 'detail'}
-                  color={difference.isWithinTolerance ? 'success' : 'textSecondary'}
-                >
-                  {difference.text}
-                </AppText>
-              )}
-            </AppText>
-          </View>
+          <CandidateFacts artist={artist} duration={duration} difference={difference} />
           <AppText
             variant="detail"
             color="textSecondary"
@@ -96,7 +73,14 @@ export const CandidateRow = memo(function CandidateRow({
         </View>
         <View style={styles.badges}>
           <Badge label={kind} tone={result.synced ? 'accent' : 'neutral'} />
-          {isInUse && <Badge label="In use" tone="success" icon={Check} />}
+          {isInUse && (
+            <View style={styles.inUse}>
+              <Check size={14} color={colors.success} />
+              <AppText variant="captionStrong" color="success">
+                In use
+              </AppText>
+            </View>
+          )}
         </View>
       </Pressable>
     </GroupedItem>
@@ -114,9 +98,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   // Keeps right-to-left text next to the other lines of the row.
   line: { alignSelf: 'flex-start', maxWidth: '100%' },
-  facts: { flexDirection: 'row' },
-  artist: { flexShrink: 1 },
-  duration: { flexShrink: 0, maxWidth: '75%' },
   firstLine: { fontStyle: 'italic' },
-  badges: { alignItems: 'flex-end', gap: spacing.xxs },
+  badges: { alignItems: 'center', gap: spacing.xxs },
+  inUse: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 });

@@ -33,12 +33,12 @@ export function SearchStatus({ status, onRetry }: SearchStatusProps): ReactEleme
     offline: {
       icon: WifiOff,
       title: "You're offline",
-      detail: 'The search will run when you are back online.',
+      detail: 'Results will load once you reconnect.',
     },
     'rate-limited': {
       icon: Hourglass,
       title: 'The lyrics source is busy',
-      detail: 'It asked for a short break. Try again in a minute.',
+      detail: 'Wait a minute, then try again.',
       actions: [retryAction],
     },
     unreachable: {
