@@ -4,7 +4,7 @@ import type { LyricRow } from '@/core/lyricRows';
 import { radii, sizes, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { GapDots } from './GapDots';
-import { type LyricsAppearance } from './lyricsAppearance';
+import { LIST_TRANSLATION_SCALE, type LyricsAppearance } from './lyricsAppearance';
 import { LyricText } from './LyricText';
 import { RowButton } from './RowButton';
 
@@ -42,10 +42,12 @@ export const ListRow = memo(function ListRow(props: ListRowProps): ReactElement 
           <GapDots row={row} isActive={isActive} fontSize={fontSize} />
         ) : (
           <LyricText
-            variant="list"
             text={row.text}
             translation={row.translation}
             fontSize={fontSize}
+            translationFontSize={fontSize * LIST_TRANSLATION_SCALE}
+            fontWeight="700"
+            alignment="start"
             isActive={isActive}
             hasShadow={hasBacking && !isActive}
           />

@@ -4,30 +4,28 @@ import { computeLineHeight, isRightToLeft } from '@/core/textScript';
 import { useTheme } from '@/theme/useTheme';
 import { getTextShadow } from './lyricsAppearance';
 
-/** `secondaryScale` sizes the text under the first line. */
-const VARIANTS = {
-  roller: { primaryWeight: '700', secondaryWeight: '500', secondaryScale: 0.62 },
-  list: { primaryWeight: '700', secondaryWeight: '500', secondaryScale: 0.78 },
-  plain: { primaryWeight: '500', secondaryWeight: '400', secondaryScale: 0.78 },
-} as const;
+const SECONDARY_FONT_WEIGHTS = { 500: '400', 700: '500' } as const;
 
 interface LyricTextProps {
-  variant: keyof typeof VARIANTS;
   /** In a bilingual file, the second language follows a line break. */
   text: string;
   translation: string | null;
   fontSize: number;
+  /** Also the size of the second language in `text`. */
+  translationFontSize: number;
+  fontWeight: '500' | '700';
+  /** `start` follows the direction of `text`. */
+  alignment: 'center' | 'start';
   isActive: boolean;
   hasShadow: boolean;
 }
 
 /** A line of lyrics with its translation underneath. */
 export function LyricText(props: LyricTextProps): ReactElement {
-  const { variant, text, translation, fontSize } = props;
+  const { text, translation, fontSize, translationFontSize, fontWeight } = props;
   const { colors } = useTheme();
-  const { primaryWeight, secondaryWeight, secondaryScale } = VARIANTS[variant];
   const [primaryText = '', ...secondaryTexts] = text.trim().split('\n');
-  const isCentered = variant === 'roller';
+  const isCentered = props.alignment === 'center';
   const startEdge = isRightToLeft(primaryText) ? 'right' : 'left';
 
   function renderText(content: string, size: number, style: TextStyle): ReactElement {
@@ -49,16 +47,15 @@ export function LyricText(props: LyricTextProps): ReactElement {
     );
   }
 
-  const secondarySize = fontSize * secondaryScale;
-  const secondaryStyle = { fontWeight: secondaryWeight, marginTop: 2 };
+  const secondaryStyle = { fontWeight: SECONDARY_FONT_WEIGHTS[fontWeight], marginTop: 2 };
   const translationStyle = { ...secondaryStyle, color: colors.textPrimary, opacity: 0.84 };
 
   return (
     <>
-      {renderText(primaryText, fontSize, { fontWeight: primaryWeight })}
+      {renderText(primaryText, fontSize, { fontWeight })}
       {secondaryTexts.length > 0 &&
-        renderText(secondaryTexts.join('\n'), secondarySize, secondaryStyle)}
-      {translation !== null && renderText(translation, secondarySize, translationStyle)}
+        renderText(secondaryTexts.join('\n'), translationFontSize, secondaryStyle)}
+      {translation !== null && renderText(translation, translationFontSize, translationStyle)}
     </>
   );
 }

@@ -3,7 +3,12 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { getDistinctTranslation } from '@/core/lyricRows';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
-import { getBackingColor, LIST_FADE_LENGTH, type LyricsAppearance } from './lyricsAppearance';
+import {
+  getBackingColor,
+  LIST_FADE_LENGTH,
+  LIST_TRANSLATION_SCALE,
+  type LyricsAppearance,
+} from './lyricsAppearance';
 import { LyricText } from './LyricText';
 
 const INITIAL_ROW_COUNT = 32;
@@ -24,10 +29,12 @@ export function PlainLyrics(props: PlainLyricsProps): ReactElement {
     return (
       <View style={styles.line}>
         <LyricText
-          variant="plain"
           text={text}
           translation={getDistinctTranslation(text, translations?.[index])}
           fontSize={fontSize}
+          translationFontSize={fontSize * LIST_TRANSLATION_SCALE}
+          fontWeight="500"
+          alignment="start"
           isActive={false}
           hasShadow={false}
         />

@@ -15,6 +15,7 @@ import { getBackingColor } from './lyricsAppearance';
 import { LyricText } from './LyricText';
 import { RowButton } from './RowButton';
 
+const TRANSLATION_SCALE = 0.62;
 const BACKING_OUTSET = 4;
 /** Keeps a line that has just ended from outshining the next one while it leaves the centre. */
 const MAX_INACTIVE_OPACITY = 0.75;
@@ -85,10 +86,12 @@ export const RollerRow = memo(function RollerRow(props: RollerRowProps): ReactEl
           <GapDots row={row} isActive={isActive} fontSize={fontSize} />
         ) : (
           <LyricText
-            variant="roller"
             text={row.text}
             translation={row.translation}
             fontSize={fontSize}
+            translationFontSize={fontSize * TRANSLATION_SCALE}
+            fontWeight="700"
+            alignment="center"
             isActive={isActive}
             hasShadow={hasBacking}
           />

@@ -6,7 +6,8 @@ const MAX_TRANSPARENCY_WITHOUT_BACKING = 15;
 const BACKING_ALPHA = 0.85;
 const BORDER_ALPHA = 0.12;
 
-/** For the list and for plain lyrics. */
+// For the list and for plain lyrics.
+export const LIST_TRANSLATION_SCALE = 0.78;
 export const LIST_FADE_LENGTH = 32;
 
 export interface LyricsAppearance {
