@@ -61,7 +61,7 @@ export function createLibraryController({
   }
 
   function reportRefreshFailure(status: RefreshFailure): RefreshOutcome {
-    toast.showToast(`${REFRESH_FAILURE_MESSAGES[status]} Your saved copy is unchanged.`);
+    toast.showToast(`${REFRESH_FAILURE_MESSAGES[status]}\nYour saved copy is unchanged.`);
     return { status };
   }
 

@@ -124,9 +124,9 @@ const styles = StyleSheet.create({
   // The buttons' touch targets extend 6 dp beyond their pills.
   card: { paddingBottom: spacing.m - 6, marginBottom: spacing.m },
   song: { flexDirection: 'row', gap: spacing.m },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
   name: { textAlign: 'left' },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 6 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 2 },
   origin: { marginTop: spacing.s, marginBottom: 6 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   action: { flexGrow: 1 },

@@ -25,7 +25,7 @@ function LibraryContent({ library }: { library: LibraryStoreState }): ReactEleme
           icon={TriangleAlert}
           tone="error"
           title="Couldn't open your library"
-          detail="Your phone's storage could not be read. Nothing was deleted."
+          detail="Cueline couldn't read your phone's storage. None of your lyrics were deleted."
           actions={[{ label: 'Try again', onPress: loadLibrary }]}
         />
       </ScreenScrollView>

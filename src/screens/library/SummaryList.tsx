@@ -1,7 +1,7 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
@@ -19,6 +19,8 @@ const INITIAL_ROW_COUNT = 11;
 /** In viewport heights. Each mounted row holds two gesture handlers. */
 const RENDER_WINDOW_SIZE = 7;
 const SKELETON_ROW_COUNT = 6;
+/** In a shorter window, the usage card and the keyboard would leave no room for search results. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 function ListSkeleton(): ReactElement {
   return (
@@ -36,6 +38,8 @@ export function SummaryList({ library }: { library: LibraryStoreState }): ReactE
   const navigation = useNavigation<NavigationProp<ScreenParams>>();
   const contentStyle = useScreenContentStyle();
   const { query, setQuery, matches } = useSummarySearch(library.summaries);
+  const { height, fontScale } = useWindowDimensions();
+  const isUsageShown = query === '' || height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
   const swipedRow = useRef<SwipeableMethods>(null);
 
   /** Closes the row that was swiped before, so that at most one is open. */
@@ -80,7 +84,7 @@ export function SummaryList({ library }: { library: LibraryStoreState }): ReactE
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          <UsageCard {...library} />
+          {isUsageShown && <UsageCard {...library} />}
           <SearchField label="Search title or artist" value={query} onChangeText={setQuery} />
         </View>
       }

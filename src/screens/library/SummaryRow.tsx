@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '@/components/ui/AppText';
@@ -14,8 +14,10 @@ import { formatDay } from './formatDay';
 import { SwipeToDelete } from './SwipeToDelete';
 
 const COVER_SIZE = 44;
-/** Below this window width, in dp at normal font scale, a badge and a date crowd out the title. */
-const MIN_INLINE_WIDTH = 360;
+// In a narrower window, or beside a longer date, the badge moves under the date so that the title
+// keeps its room. The width is in dp at normal font scale.
+const MIN_INLINE_WIDTH = 384;
+const MAX_INLINE_DAY_LENGTH = 7;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 interface SummaryRowProps {
@@ -37,8 +39,10 @@ export const SummaryRow = memo(function SummaryRow(props: SummaryRowProps): Reac
   const { library } = useApp().controllers;
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
+  const isSwipedOpen = useRef(false);
   const badgeLabel = getBadgeLabel(summary);
   const day = formatDay(summary.lastUsedAt);
+  const isInline = width / fontScale >= MIN_INLINE_WIDTH && day.length <= MAX_INLINE_DAY_LENGTH;
 
   function deleteEntry(): void {
     void library.deleteEntry(id);
@@ -46,7 +50,14 @@ export const SummaryRow = memo(function SummaryRow(props: SummaryRowProps): Reac
 
   return (
     <GroupedItem isFirst={isFirst} isLast={isLast}>
-      <SwipeToDelete label={`Delete ${title}`} onDelete={deleteEntry} onSwipeStart={onSwipeStart}>
+      <SwipeToDelete
+        label={`Delete ${title}`}
+        onDelete={deleteEntry}
+        onSwipeStart={onSwipeStart}
+        onOpenChange={(isOpen) => {
+          isSwipedOpen.current = isOpen;
+        }}
+      >
         <Pressable
           role="button"
           aria-label={[title, artist, badgeLabel, `last used ${day}`].filter(Boolean).join(', ')}
@@ -55,7 +66,8 @@ export const SummaryRow = memo(function SummaryRow(props: SummaryRowProps): Reac
             if (nativeEvent.actionName === 'delete') deleteEntry();
           }}
           onPress={() => {
-            onOpen(id);
+            // The release that ends a swipe can also arrive as a press.
+            if (!isSwipedOpen.current) onOpen(id);
           }}
           style={({ pressed }) => [
             styles.row,
@@ -73,7 +85,7 @@ export const SummaryRow = memo(function SummaryRow(props: SummaryRowProps): Reac
               </AppText>
             )}
           </View>
-          <View style={width / fontScale < MIN_INLINE_WIDTH ? styles.stacked : styles.inline}>
+          <View style={isInline ? styles.inline : styles.stacked}>
             {badgeLabel !== null && <Badge label={badgeLabel} />}
             <AppText variant="caption" color="textSecondary">
               {day}

@@ -14,6 +14,8 @@ interface SwipeToDeleteProps {
   onDelete: () => void;
   /** Receives this row's methods, so that the list can close it later. */
   onSwipeStart: (row: SwipeableMethods | null) => void;
+  /** The row is open from the release of a swipe until it has closed completely. */
+  onOpenChange: (isOpen: boolean) => void;
   /** Must be opaque. */
   children: ReactNode;
 }
@@ -22,6 +24,7 @@ export function SwipeToDelete({
   label,
   onDelete,
   onSwipeStart,
+  onOpenChange,
   children,
 }: SwipeToDeleteProps): ReactElement {
   const { colors } = useTheme();
@@ -62,8 +65,12 @@ export function SwipeToDelete({
         setIsRevealed(true);
         onSwipeStart(swipeableRef.current);
       }}
+      onSwipeableWillOpen={() => {
+        onOpenChange(true);
+      }}
       onSwipeableClose={() => {
         setIsRevealed(false);
+        onOpenChange(false);
       }}
     >
       {children}

@@ -33,7 +33,7 @@ export function UsageCard({ status, summaries, totalSizeBytes }: LibraryStoreSta
       <AppText variant="detail" color="textSecondary">
         {usedFraction < NEARLY_FULL_FRACTION
           ? 'Saved on this phone for offline listening.'
-          : 'When it is full, the songs unplayed the longest make room. Your picks go last.'}
+          : 'Nearly full. The least recently played songs make room for new ones; your picks stay longest.'}
       </AppText>
     </Card>
   );
