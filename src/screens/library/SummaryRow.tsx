@@ -1,4 +1,4 @@
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '@/components/ui/AppText';
@@ -39,7 +39,7 @@ export const SummaryRow = memo(function SummaryRow(props: SummaryRowProps): Reac
   const { library } = useApp().controllers;
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const isSwipedOpen = useRef(false);
+  const [isSwipedOpen, setIsSwipedOpen] = useState(false);
   const badgeLabel = getBadgeLabel(summary);
   const day = formatDay(summary.lastUsedAt);
   const isInline = width / fontScale >= MIN_INLINE_WIDTH && day.length <= MAX_INLINE_DAY_LENGTH;
@@ -54,9 +54,7 @@ export const SummaryRow = memo(function SummaryRow(props: SummaryRowProps): Reac
         label={`Delete ${title}`}
         onDelete={deleteEntry}
         onSwipeStart={onSwipeStart}
-        onOpenChange={(isOpen) => {
-          isSwipedOpen.current = isOpen;
-        }}
+        onOpenChange={setIsSwipedOpen}
       >
         <Pressable
           role="button"
@@ -67,10 +65,11 @@ export const SummaryRow = memo(function SummaryRow(props: SummaryRowProps): Reac
           }}
           onPress={() => {
             // The release that ends a swipe can also arrive as a press.
-            if (!isSwipedOpen.current) onOpen(id);
+            if (!isSwipedOpen) onOpen(id);
           }}
           style={({ pressed }) => [
             styles.row,
+            isSwipedOpen && styles.swipedOpen,
             { backgroundColor: pressed ? colors.surfaceVariant : colors.surface },
           ]}
         >
@@ -117,6 +116,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.m,
     paddingVertical: 10,
   },
+  swipedOpen: { pointerEvents: 'none' },
   names: { flex: 1 },
   // A right-to-left name would otherwise move away from its cover.
   name: { textAlign: 'left' },
