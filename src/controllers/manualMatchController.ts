@@ -19,7 +19,7 @@ import type { WriteEntry } from './entryWriter';
 type ImportProblem = LyricsFileProblem | 'unreadable' | 'no-picker';
 
 const IMPORT_MESSAGES: Record<ImportProblem, string> = {
-  empty: 'That file is empty: it has no lyrics in it.',
+  empty: 'That file is empty. Pick one with lyrics in it.',
   'not-text': 'That file is not text. Pick an .lrc or .txt file.',
   'not-utf-8': 'That file uses an older text encoding. Save it as UTF-8 and pick it again.',
   'too-large': `That file is too large. Lyrics can be up to ${MAX_LYRICS_SIZE_BYTES / 1024} KB.`,
