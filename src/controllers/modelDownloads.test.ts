@@ -29,7 +29,6 @@ describe('model statuses', () => {
   it.each([
     ['ja', 'downloaded'],
     ['de', 'not-downloaded'],
-    ['en', 'downloaded'],
   ])('reports %s as %s when ML Kit lists only ja', async (language, expectedStatus) => {
     const testApp = await startTestApp();
     testApp.fakes.translator.downloadedModels = new Set(['ja']);

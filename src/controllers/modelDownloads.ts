@@ -6,8 +6,6 @@ import { subscribeToValue } from '@/stores/subscribeToValue';
 import { selectModelStatus, type ModelStatus } from '@/stores/translationStore';
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
-/** ML Kit includes this model and does not download it. */
-const BUILT_IN_LANGUAGE = 'en';
 
 /** Owns `modelStatuses`. A requested model downloads as soon as the network and settings allow. */
 export interface ModelDownloads {
@@ -99,7 +97,7 @@ export function createModelDownloads(stores: Stores, translator: Translator): Mo
     async loadStatuses() {
       // After a failed listing the models count as absent; ensureModel succeeds for a present one.
       const downloadedLanguages = await translator.listDownloadedModels().catch(() => []);
-      [BUILT_IN_LANGUAGE, ...downloadedLanguages].forEach(markDownloaded);
+      downloadedLanguages.forEach(markDownloaded);
       stores.translation.setState({
         modelStatuses: Object.fromEntries(LANGUAGES.map(({ tag }) => [tag, getStatus(tag)])),
       });
