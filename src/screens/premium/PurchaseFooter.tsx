@@ -59,36 +59,33 @@ function ShowRollerButton(): ReactElement {
   return <Button label="Show the roller" onPress={showRoller} />;
 }
 
-export function PurchaseFooter({ isLandscape }: { isLandscape: boolean }): ReactElement {
+function DoneButton(): ReactElement {
   const navigation = useNavigation();
-  const rollerUnlocked = useAppStore('entitlement', (state) => state.rollerUnlocked);
-
-  function closeScreen(): void {
-    navigation.goBack();
-  }
-
   return (
-    <View style={[styles.footer, isLandscape && styles.row]}>
-      <View style={isLandscape && styles.column}>
-        <PurchaseNotice />
-      </View>
-      <View style={isLandscape && [styles.column, styles.buttonRow]}>
-        <View style={isLandscape && styles.column}>
-          {rollerUnlocked ? <ShowRollerButton /> : <BuyButton />}
-        </View>
-        {rollerUnlocked ? (
-          <Button label="Done" variant="text" onPress={closeScreen} />
-        ) : (
-          <RestoreButton />
-        )}
+    <Button
+      label="Done"
+      variant="text"
+      onPress={() => {
+        navigation.goBack();
+      }}
+    />
+  );
+}
+
+export function PurchaseFooter(): ReactElement {
+  const rollerUnlocked = useAppStore('entitlement', (state) => state.rollerUnlocked);
+  return (
+    <View style={styles.footer}>
+      <PurchaseNotice />
+      <View>
+        {rollerUnlocked ? <ShowRollerButton /> : <BuyButton />}
+        {rollerUnlocked ? <DoneButton /> : <RestoreButton />}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // The text button has no fill, so its touch target can extend into the page padding.
   footer: { gap: spacing.s, marginBottom: -spacing.s },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.l },
-  buttonRow: { flexDirection: 'row', gap: spacing.xxs },
-  column: { flex: 1 },
 });

@@ -28,11 +28,11 @@ const NOTICES = {
     banner: { icon: CircleCheck, tone: 'success' },
   },
   pending: {
-    text: 'The roller unlocks as soon as Google Play confirms your payment.',
+    text: 'The roller unlocks as soon as your payment is confirmed.',
     banner: { icon: Hourglass, tone: 'accent' },
   },
   'store-unavailable': {
-    text: "Can't reach Google Play. Check that you're online and signed in.",
+    text: "Can't reach Google Play. Are you online and signed in?",
     banner: { icon: CloudOff, tone: 'neutral' },
   },
   'purchase-failed': {
@@ -40,7 +40,7 @@ const NOTICES = {
     banner: { icon: CircleAlert, tone: 'error' },
   },
   'restore-failed': {
-    text: "Couldn't check your purchases. Make sure you're online and try again.",
+    text: "Couldn't check your purchases. Make sure you're online.",
     banner: { icon: CircleAlert, tone: 'error' },
   },
   'nothing-to-restore': {

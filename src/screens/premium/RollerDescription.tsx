@@ -13,15 +13,20 @@ const FEATURES = [
   { icon: Blend, text: 'Fades softly into whatever is behind it' },
 ];
 
-export function RollerDescription(): ReactElement {
+export function RollerHeadline(): ReactElement {
   return (
-    <View style={styles.description}>
-      <View style={styles.headline}>
-        <AppText role="heading" variant="display">
-          The focused roller
-        </AppText>
-        <AppText color="textSecondary">A teleprompter for your music.</AppText>
-      </View>
+    <View style={styles.headline}>
+      <AppText role="heading" variant="display">
+        The focused roller
+      </AppText>
+      <AppText color="textSecondary">A teleprompter for your music.</AppText>
+    </View>
+  );
+}
+
+export function RollerFeatures(): ReactElement {
+  return (
+    <View style={styles.features}>
       {FEATURES.map(({ icon, text }) => (
         <View key={text} style={styles.feature}>
           <IconTile icon={icon} tone="accent" />
@@ -33,8 +38,8 @@ export function RollerDescription(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  description: { gap: spacing.s },
-  headline: { gap: spacing.xxs, marginBottom: spacing.xxs },
+  headline: { gap: spacing.xxs },
+  features: { gap: spacing.s },
   feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
   featureText: { flex: 1 },
 });
