@@ -19,7 +19,8 @@ export default defineConfig({
     launchOptions: createLaunchOptions(),
   },
   webServer: {
-    command: `npm run dev -- --port ${port} --strictPort`,
+    // Without --force, a dependency that the cache lacks reloads the page during the first test.
+    command: `npm run dev -- --port ${port} --strictPort --force`,
     url: `http://127.0.0.1:${port}`,
     timeout: PAGE_LOAD_TIMEOUT_MS,
   },

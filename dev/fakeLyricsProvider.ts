@@ -14,7 +14,7 @@ const ERROR_CODE_BY_FAILURE = {
 /** `not-found` is HTTP 404 and `rate-limited` is HTTP 429. */
 export type ProviderFailure = keyof typeof ERROR_CODE_BY_FAILURE;
 
-export type ProviderRequest =
+type ProviderRequest =
   | { method: 'search'; title: string; artist: string; durationMs: number | null }
   | { method: 'get'; trackId: string };
 

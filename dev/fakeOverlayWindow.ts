@@ -9,7 +9,7 @@ import { createEmitter, type Emitter } from './emitter';
 import type { FakePermissions } from './fakePermissions';
 import { createResponseGate, type ResponseGate } from './responseGate';
 
-export interface FakeWindowState {
+interface FakeWindowState {
   /** Null while the window is hidden. */
   bounds: OverlayBounds | null;
   isMinimized: boolean;

@@ -8,7 +8,7 @@ import type {
 import { createEmitter, type Emitter } from './emitter';
 import type { FakeDevice } from './fakeDevice';
 
-export interface FakePermissionsState {
+interface FakePermissionsState {
   status: PermissionStatus;
   /** The system settings page that covers the Activity. */
   openPage: PermissionName | 'appInfo' | null;

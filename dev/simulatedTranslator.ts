@@ -3,7 +3,7 @@ import type { Translator } from '@/services/dependencies/translator';
 import type { FakeDevice } from './fakeDevice';
 import { createResponseGate, type ResponseGate } from './responseGate';
 
-export interface TranslationEngine {
+interface TranslationEngine {
   translateLine: (line: string, target: string) => string;
   identifyLanguage: (text: string) => string;
 }

@@ -4,7 +4,7 @@ import type { OverlayBounds } from '@/services/dependencies/overlayWindow';
 import type { WindowMetrics } from './windowMetrics';
 
 type Area = WindowMetrics['safeArea'];
-export type WindowFrame = OverlayBounds & { x: number };
+type WindowFrame = OverlayBounds & { x: number };
 
 /** Fits `bounds` into `area`. The result keeps the expanded height while `isMinimized`. */
 export function clampBounds(bounds: OverlayBounds, area: Area, isMinimized: boolean): WindowFrame {

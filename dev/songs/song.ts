@@ -1,6 +1,6 @@
 import type { LyricsResult } from '@/core/model';
 
-export interface SongLine {
+interface SongLine {
   timeMs: number;
   text: string;
   /** In the song's `translationLanguage`. */
