@@ -26,16 +26,19 @@ function getIdleText(content: OverlayContent, title: string): string {
   return content.kind === 'searching' ? 'Searching…' : title;
 }
 
-/** The current line on one row. A tap expands the overlay and a drag moves it. */
+/** The current line on one row, or a toast. A tap expands the overlay and a drag moves it. */
 export function MinimizedPill(): ReactElement {
   const { colors } = useTheme();
   const { expandOverlay } = useApp().controllers.overlay;
   const content = useOverlayContent();
   const activeText = useAppStore('sync', (sync) => getActiveText(content, sync.activeLineIndex));
   const title = useAppStore('playback', (state) => selectTrack(state)?.title ?? '');
-  const isLineActive = activeText !== '';
-  const text = isLineActive ? activeText : getIdleText(content, title);
-  const variant = isLineActive ? 'heading' : 'bodyStrong';
+  const toastText = useAppStore('toast', ({ toast }) =>
+    toast?.root === 'overlay' ? toast.text : null,
+  );
+  const isLineShown = activeText !== '' && toastText === null;
+  const text = toastText ?? (isLineShown ? activeText : getIdleText(content, title));
+  const variant = isLineShown ? 'heading' : 'bodyStrong';
 
   return (
     <View
@@ -55,10 +58,13 @@ export function MinimizedPill(): ReactElement {
         <AudioLines size={20} color={colors.accentText} />
         <AppText
           variant={variant}
-          color={isLineActive ? 'textPrimary' : 'textSecondary'}
-          numberOfLines={1}
+          color={isLineShown ? 'textPrimary' : 'textSecondary'}
+          numberOfLines={toastText === null ? 1 : 2}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.text, { lineHeight: computeLineHeight(text, typography.title.fontSize) }]}
+          style={[
+            styles.text,
+            { lineHeight: computeLineHeight(text, typography[variant].fontSize) },
+          ]}
         >
           {text}
         </AppText>

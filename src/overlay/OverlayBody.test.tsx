@@ -127,6 +127,12 @@ describe('without lyrics', () => {
     expect(app.stores.navigation.getState().requestedScreen?.name).toBe('Search');
   });
 
+  it('offers no action while locked', async () => {
+    await renderOverlay({}, { results: [] });
+    await pressOverlayButton('Lock');
+    expect(screen.queryAllByRole('button')).toEqual([]);
+  });
+
   it('says when nothing is playing', async () => {
     await renderOverlay({}, { sessions: [] });
     expect(screen.getByText('Start playing music in any app.')).toBeOnTheScreen();

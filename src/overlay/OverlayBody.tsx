@@ -42,7 +42,13 @@ function SyncedBody({ lines, translations, ...appearance }: SyncedBodyProps): Re
   );
 }
 
-export function OverlayBody({ content }: { content: OverlayContent }): ReactElement {
+interface OverlayBodyProps {
+  content: OverlayContent;
+  /** A locked window takes no touches, so a notice shows no buttons. */
+  isLocked: boolean;
+}
+
+export function OverlayBody({ content, isLocked }: OverlayBodyProps): ReactElement {
   const isRollerMode = useIsRollerMode();
   const fontSize = useAppStore('settings', (settings) => settings.fontSize);
   const hasBacking = useHasBacking();
@@ -55,7 +61,11 @@ export function OverlayBody({ content }: { content: OverlayContent }): ReactElem
     case 'notice':
       return (
         <OverlayMessage>
-          <StateView isCompact {...content.notice} />
+          <StateView
+            isCompact
+            {...content.notice}
+            actions={isLocked ? [] : content.notice.actions}
+          />
         </OverlayMessage>
       );
     case 'searching':

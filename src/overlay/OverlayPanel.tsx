@@ -58,7 +58,7 @@ export function OverlayPanel(): ReactElement {
         </>
       }
     >
-      <OverlayBody content={content} />
+      <OverlayBody content={content} isLocked={isLocked} />
     </LyricsPanel>
   );
 }

@@ -48,6 +48,13 @@ describe('the minimized pill', () => {
     expect(screen.getByTestId('overlay')).toHaveTextContent('Song');
   });
 
+  it('shows a toast in place of the line', async () => {
+    const { app } = await renderOverlay();
+    await pressOverlayButton('Minimize');
+    act(() => app.controllers.toast.showToast('Something failed', 'overlay'));
+    expect(screen.getByTestId('overlay')).toHaveTextContent('Something failed');
+  });
+
   it('expands when pressed', async () => {
     await renderOverlay();
     await pressOverlayButton('Minimize');

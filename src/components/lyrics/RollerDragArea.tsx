@@ -1,6 +1,10 @@
-import { type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
 import {
   cancelAnimation,
   withSpring,
@@ -33,27 +37,35 @@ export function RollerDragArea(props: RollerDragAreaProps): ReactElement {
   const { position, layout, onDragStart, onDragEnd, children } = props;
   const lastIndex = props.rowCount - 1;
 
-  const panGesture = usePanGesture({
-    testID: 'roller-drag',
-    activeOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    onActivate: () => {
-      cancelAnimation(position);
-      scheduleOnRN(onDragStart);
-    },
-    onUpdate: ({ changeY }) => {
-      const current = position.get();
-      const resistance = current < 0 || current > lastIndex ? OVERSCROLL_RESISTANCE : 1;
-      const next = current - (changeY * resistance) / computeRowPitch(layout.get(), current);
-      position.set(clampNumber(next, -MAX_OVERSCROLL_ROWS, lastIndex + MAX_OVERSCROLL_ROWS));
-    },
-    onDeactivate: ({ velocityY }) => {
-      const current = position.get();
-      const velocity = -velocityY / computeRowPitch(layout.get(), current);
-      const index = clampNumber(Math.round(current + velocity * MOMENTUM_SECONDS), 0, lastIndex);
-      position.set(withSpring(index, { ...SNAP_SPRING, velocity }));
-      scheduleOnRN(onDragEnd);
-    },
-  });
+  // This component renders on each line change, and a new config would be sent to the native handler.
+  const panConfig = useMemo<PanGestureConfig>(
+    () => ({
+      testID: 'roller-drag',
+      activeOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+      onActivate: () => {
+        'worklet';
+        cancelAnimation(position);
+        scheduleOnRN(onDragStart);
+      },
+      onUpdate: ({ changeY }) => {
+        'worklet';
+        const current = position.get();
+        const resistance = current < 0 || current > lastIndex ? OVERSCROLL_RESISTANCE : 1;
+        const next = current - (changeY * resistance) / computeRowPitch(layout.get(), current);
+        position.set(clampNumber(next, -MAX_OVERSCROLL_ROWS, lastIndex + MAX_OVERSCROLL_ROWS));
+      },
+      onDeactivate: ({ velocityY }) => {
+        'worklet';
+        const current = position.get();
+        const velocity = -velocityY / computeRowPitch(layout.get(), current);
+        const index = clampNumber(Math.round(current + velocity * MOMENTUM_SECONDS), 0, lastIndex);
+        position.set(withSpring(index, { ...SNAP_SPRING, velocity }));
+        scheduleOnRN(onDragEnd);
+      },
+    }),
+    [position, layout, lastIndex, onDragStart, onDragEnd],
+  );
+  const panGesture = usePanGesture(panConfig);
 
   return (
     <GestureDetector gesture={panGesture}>

@@ -27,7 +27,7 @@ export function useListScroll(
   const heights = useRef<ListHeights>({ rows: new Map(), blocks: new Map() });
   const followedIndex = useRef(targetIndex);
   // `min` to `max` spans the offsets that the scrolls requested so far can pass through.
-  const scroll = useRef({ target: 0, min: 0, max: 0, contentHeight: 0 });
+  const scroll = useRef({ target: 0, min: 0, max: 0, heightSum: 0 });
 
   const scrollToCenter = useCallback(
     (canAnimate: boolean) => {
@@ -77,11 +77,13 @@ export function useListScroll(
   function findBrowsedBlock({
     contentOffset: { y },
     contentSize,
+    layoutMeasurement,
   }: NativeScrollEvent): number | null {
-    const { target, min, max, contentHeight } = scroll.current;
+    const { target, min, max, heightSum } = scroll.current;
     const isRequested = y >= min - OFFSET_TOLERANCE && y <= max + OFFSET_TOLERANCE;
-    const isRelayout = contentSize.height !== contentHeight;
-    scroll.current.contentHeight = contentSize.height;
+    // A change of either height can clamp the offset.
+    scroll.current.heightSum = contentSize.height + layoutMeasurement.height;
+    const isRelayout = scroll.current.heightSum !== heightSum;
 
     if (followedIndex.current === null || !(isRequested || isRelayout)) {
       Object.assign(scroll.current, { target: y, min: y, max: y });
