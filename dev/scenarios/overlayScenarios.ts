@@ -82,6 +82,10 @@ export const scenarios: Scenarios = {
   'overlay-plain-transparent': showList({ song: songs.plain }, { transparency: 90 }),
   'overlay-no-position': showList({ session: { positionMs: null } }),
   'overlay-offline-cached': showList({ network: 'none' }),
+  'overlay-status-smallest': showRoller(
+    { song: songs.spanish, network: 'none' },
+    { ...SMALLEST_WINDOW, ...TRANSLATION_TO_ENGLISH, transparency: 60 },
+  ),
   'overlay-offset': showList({ run: adjustOffset }),
   'overlay-offset-smallest': showRoller({ run: adjustOffset }, SMALLEST_WINDOW),
   'overlay-cannot-seek': showList({

@@ -115,11 +115,16 @@ export function computeRowPlacement(
     computeRestingOffset(layout, rowIndex, previousIndex + 1),
     position - previousIndex,
   );
-  const outerEdge = Math.abs(offset) + computeScaledHeight(layout, rowIndex, position) / 2;
-  const edgeOpacity = Math.min(1, (layout.viewportHeight / 2 - outerEdge) / EDGE_FADE_LENGTH);
+  const maxOffset = (layout.viewportHeight - computeScaledHeight(layout, rowIndex, position)) / 2;
+  // The row nearest to the centre stops at the edge and fades there, because two rows that each
+  // fill the viewport would otherwise both be hidden for most of the motion.
+  const edgeOpacity = Math.max(
+    Math.min(1, (maxOffset - Math.abs(offset)) / EDGE_FADE_LENGTH),
+    1 - 2 * Math.abs(distance),
+  );
   if (edgeOpacity <= 0) return null;
   return {
-    offset,
+    offset: clampNumber(offset, -maxOffset, maxOffset),
     scale: computeRowScale(layout, rowIndex, position),
     opacity: sampleByDistance(OPACITY_BY_DISTANCE, distance) * edgeOpacity,
   };

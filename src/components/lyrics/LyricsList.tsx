@@ -59,7 +59,7 @@ export function LyricsList(props: SyncedLyricsProps): ReactElement {
     <Animated.View style={[styles.list, fadeStyle]}>
       <ScrollView
         ref={scrollViewRef}
-        testID={onSeek && 'lyrics-viewport'}
+        testID="lyrics-viewport"
         scrollEnabled={onSeek !== undefined}
         fadingEdgeLength={LIST_FADE_LENGTH}
         showsVerticalScrollIndicator={false}

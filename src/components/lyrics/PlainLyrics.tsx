@@ -27,7 +27,7 @@ export function PlainLyrics(props: PlainLyricsProps): ReactElement {
   function renderLine({ item: text, index }: { item: string; index: number }): ReactElement {
     if (text.trim() === '') return <View style={{ height: fontSize }} />;
     return (
-      <View style={styles.line}>
+      <View style={translations === null ? styles.line : styles.translatedLine}>
         <LyricText
           text={text}
           translation={getDistinctTranslation(text, translations?.[index])}
@@ -64,4 +64,5 @@ const styles = StyleSheet.create({
   // Android draws the fading edge at every scroll offset, so the first and last lines clear it.
   content: { paddingHorizontal: spacing.s, paddingVertical: LIST_FADE_LENGTH - spacing.s },
   line: { paddingVertical: spacing.xxs },
+  translatedLine: { paddingVertical: spacing.xs },
 });

@@ -74,24 +74,21 @@ export function Roller(props: SyncedLyricsProps): ReactElement {
     </Animated.View>
   );
 
-  if (onSeek === undefined) {
-    return (
-      <View style={styles.viewport} onLayout={measureViewport}>
-        {rowStack}
-      </View>
-    );
-  }
   return (
     <View testID="lyrics-viewport" style={styles.viewport} onLayout={measureViewport}>
-      <RollerDragArea
-        position={position}
-        layout={layout}
-        rowCount={rows.length}
-        onDragStart={holdBrowsing}
-        onDragEnd={releaseBrowsing}
-      >
-        {rowStack}
-      </RollerDragArea>
+      {onSeek === undefined ? (
+        rowStack
+      ) : (
+        <RollerDragArea
+          position={position}
+          layout={layout}
+          rowCount={rows.length}
+          onDragStart={holdBrowsing}
+          onDragEnd={releaseBrowsing}
+        >
+          {rowStack}
+        </RollerDragArea>
+      )}
     </View>
   );
 }

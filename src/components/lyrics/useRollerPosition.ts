@@ -9,14 +9,16 @@ import { scheduleOnUI } from 'react-native-worklets';
 
 const FOLLOW_SPRING = { mass: 0.9, stiffness: 170, damping: 29, overshootClamping: true };
 const MAX_SPRING_ROW_COUNT = 3;
+/** A fade from 0 on every line would flicker. */
+const REDUCED_MOTION_START_OPACITY = 0.45;
 
 /**
  * Returns the roller's fractional row index, which moves to `targetIndex` unless that is null.
- * `onJump` is a worklet, called when the position changes without motion.
+ * `restartFade` is a worklet, called when the position changes without motion.
  */
 export function useRollerPosition(
   targetIndex: number | null,
-  onJump: () => void,
+  restartFade: (startOpacity: number) => void,
 ): SharedValue<number> {
   const position = useSharedValue(targetIndex ?? 0);
   const isMotionReduced = useReducedMotion();
@@ -25,14 +27,15 @@ export function useRollerPosition(
     if (targetIndex === null) return;
     scheduleOnUI(() => {
       const rowCount = Math.abs(targetIndex - Math.round(position.get()));
-      if (rowCount > (isMotionReduced ? 0 : MAX_SPRING_ROW_COUNT)) {
+      const isFarJump = rowCount > MAX_SPRING_ROW_COUNT;
+      if (isFarJump || (isMotionReduced && rowCount > 0)) {
         position.set(targetIndex);
-        onJump();
+        restartFade(isFarJump ? 0 : REDUCED_MOTION_START_OPACITY);
       } else {
         position.set(withSpring(targetIndex, FOLLOW_SPRING));
       }
     });
-  }, [targetIndex, position, isMotionReduced, onJump]);
+  }, [targetIndex, position, isMotionReduced, restartFade]);
 
   return position;
 }
