@@ -18,7 +18,7 @@ const ICON_SIZE = 14;
 const TRANSLATION_TEXTS: Record<LyricsTranslation['status'], string | null> = {
   inactive: null,
   preparing: 'Preparing translation…',
-  'waiting-for-wifi': 'Waiting for Wi-Fi to translate',
+  'waiting-for-wifi': 'Waiting for Wi-Fi',
   ready: 'Translated by Google',
   'same-language': 'Already in your language',
   'unsupported-language': "Can't translate this language",
@@ -91,8 +91,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 14,
+    gap: 5,
+    paddingHorizontal: 12,
   },
   text: { flexShrink: 1, lineHeight: 14 },
 });

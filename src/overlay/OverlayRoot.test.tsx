@@ -118,7 +118,7 @@ describe('the offset sheet', () => {
 describe('the footer', () => {
   it.each([
     ['preparing', 'Preparing translation…'],
-    ['waiting-for-wifi', 'Waiting for Wi-Fi to translate'],
+    ['waiting-for-wifi', 'Waiting for Wi-Fi'],
     ['same-language', 'Already in your language'],
     ['unsupported-language', "Can't translate this language"],
     ['unavailable', 'Translation unavailable'],

@@ -8,8 +8,13 @@ import { Roller } from './Roller';
 import { useIsRollerMode } from './useIsRollerMode';
 import { usePreviewLyrics } from './usePreviewLyrics';
 
-// Short enough not to wrap at the largest font size.
-const PREVIEW_TEXTS = ['Turn it up', 'Lights down', 'Right on cue', 'Sing it back', 'All night'];
+const PREVIEW_TEXTS = [
+  'Turn it up',
+  'Lights down',
+  'Every word on cue',
+  'Sing it back',
+  'All night',
+];
 
 /** The overlay's panel with the current appearance settings, as a decoration. It fills its parent. */
 export function OverlayPreview(): ReactElement {
