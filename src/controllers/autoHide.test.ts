@@ -54,3 +54,12 @@ it('hides the overlay as the screen turns on after the deadline', async () => {
   fakes.device.setState({ isScreenOn: true });
   expect(fakes.overlayWindow.isShown()).toBe(false);
 });
+
+it('hides the overlay within 10 minutes after the wall clock moves back', async () => {
+  const { fakes } = await startPaused();
+  fakes.device.setState({ isScreenOn: false });
+  jest.setSystemTime(Date.now() - 60 * MINUTE_MS);
+  fakes.device.setState({ isScreenOn: true });
+  await advanceTime(10 * MINUTE_MS);
+  expect(fakes.overlayWindow.isShown()).toBe(false);
+});

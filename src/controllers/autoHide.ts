@@ -27,7 +27,8 @@ export function startAutoHide(stores: Stores, overlay: OverlayController): void 
   function scheduleHide(): void {
     hideTimer.cancel();
     if (hideAt === null || !isScreenOn()) return;
-    const delayMs = hideAt - Date.now();
+    // The upper bound keeps a clock that was set back from extending the delay.
+    const delayMs = Math.min(hideAt - Date.now(), AUTO_HIDE_DELAY_MS);
     if (delayMs <= 0) overlay.closeOverlay();
     else hideTimer.start(delayMs, overlay.closeOverlay);
   }
