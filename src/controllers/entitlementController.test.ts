@@ -159,6 +159,21 @@ describe('automatic verification', () => {
     expect(getState(testApp)).toMatchObject({ rollerUnlocked: true, mode: 'roller' });
   });
 
+  it('does not revoke through a query that a later one has overtaken', async () => {
+    const testApp = await startPendingPurchase();
+    const { billing } = testApp.fakes;
+    billing.restoreGate.hold();
+    await resumeActivity(testApp);
+    billing.setOwnership('owned');
+    await resumeActivity(testApp);
+
+    billing.restoreGate.releaseAt(1);
+    await advanceTime();
+    billing.restoreGate.release();
+    await advanceTime();
+    expect(getState(testApp).rollerUnlocked).toBe(true);
+  });
+
   it('starts in the list when the stored mode is the roller without an entitlement', async () => {
     const testApp = await startTestApp({ settings: { mode: 'roller' } });
     expect(getState(testApp).mode).toBe('list');

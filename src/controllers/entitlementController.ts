@@ -38,7 +38,7 @@ export function createEntitlementController(
 ): EntitlementController & { loadEntitlement: () => Promise<void> } {
   const { stores, billing, settings, navigation, toast } = dependencies;
   const record = createEntitlementRecord(dependencies.preferences, dependencies.secureStorage);
-  /** Increases when a purchase starts or reports a result, so that a query detects an overlap. */
+  /** Increases when a purchase starts, reports a result or is found, so that a query detects an overlap. */
   let purchaseEventCount = 0;
 
   const isUnlocked = (): boolean => stores.entitlement.getState().rollerUnlocked;
@@ -51,6 +51,7 @@ export function createEntitlementController(
   }
 
   function grantRoller({ purchaseToken }: PurchaseResult): void {
+    purchaseEventCount += 1;
     stores.entitlement.setState({ rollerUnlocked: true });
     record.saveVerification(purchaseToken);
   }
