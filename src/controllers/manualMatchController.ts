@@ -65,14 +65,18 @@ export function createManualMatchController({
   }
 
   return {
-    async searchLyrics(title, artist, { durationMs }) {
+    async searchLyrics(title, artist, { title: fullTitle, durationMs }) {
       const blocker = findRequestBlocker(stores);
       if (blocker !== null) return { status: blocker };
       const query = { title: title.trim(), artist: artist.trim(), durationMs };
       const response = await lyricsClient.search(stores.settings.getState().lyricsBaseUrl, query);
       if (response.status === 'not-found') return { status: 'succeeded', results: [] };
       if (response.status !== 'succeeded') return { status: response.status };
-      const results = rankResults(response.value, { ...normalizeNames(query), durationMs });
+      const results = rankResults(response.value, {
+        ...normalizeNames(query),
+        fullTitle,
+        durationMs,
+      });
       return { status: 'succeeded', results };
     },
 

@@ -2,7 +2,12 @@ import { hashText } from './hashText';
 import type { TrackNames } from './metadata/trackNames';
 
 /** `title` and `artist` are normalized. `durationMs` is null when unknown. */
-export function createTrackId({ title, artist }: TrackNames, durationMs: number | null): string {
+export function createTrackId(
+  { title, artist }: TrackNames,
+  durationMs: number | null,
+  versionLanguage = '',
+): string {
   const seconds = durationMs === null ? '' : Math.round(durationMs / 1000);
-  return hashText(`${artist}|${title}|${seconds}`.toLowerCase());
+  const suffix = versionLanguage && `|${versionLanguage}`;
+  return hashText(`${artist}|${title}|${seconds}${suffix}`.toLowerCase());
 }

@@ -1,20 +1,26 @@
 import { createTrackId } from './createTrackId';
+import { findVersionLanguage } from './metadata/findVersionLanguage';
 import type { MediaSession, PlaybackState, Track } from './model';
 import { normalizeTrackMetadata } from './normalizeTrackMetadata';
 import { computePosition } from './position';
 import { filterPosition, type FilteredPosition } from './positionFilter';
 import { isSessionPlaying } from './selectSession';
 
-/** For this long after a track change, the player can still report the previous track's position. */
-const STALE_POSITION_WINDOW_MS = 2000;
+/** For this long after a track starts, the player can still report the previous position or title. */
+const STALE_READING_WINDOW_MS = 2000;
 const RESET_POSITION_MS = 5000;
 
 /** The track and position derived from successive readings of one session. */
 export interface FollowedSession extends FilteredPosition {
   session: MediaSession;
   track: Track;
-  trackChangedAt: number;
+  /** When the track changed, or its position last returned to the start. */
+  startedAt: number;
+  /** Since when the session has had its title together with a known duration. */
+  titleChangedAt: number;
 }
+
+type FollowedTrack = Omit<FollowedSession, 'session' | 'titleChangedAt'>;
 
 function createPlaybackState(session: MediaSession, trackId: string): PlaybackState {
   return {
@@ -27,58 +33,76 @@ function createPlaybackState(session: MediaSession, trackId: string): PlaybackSt
   };
 }
 
-function startTrack(session: MediaSession, now: number): FollowedSession | null {
+function startTrack(session: MediaSession, now: number): FollowedTrack | null {
   const names = normalizeTrackMetadata(session);
   if (names === null) return null;
   const { title, artist, album, durationMs, sourcePackage } = session;
-  const id = createTrackId(names, durationMs);
+  const id = createTrackId(names, durationMs, findVersionLanguage(title));
   const track = { id, title, artist, album, durationMs, sourcePackage };
-  return {
-    session,
-    track,
-    trackChangedAt: now,
-    playback: createPlaybackState(session, id),
-    hold: null,
-  };
+  return { track, startedAt: now, playback: createPlaybackState(session, id), hold: null };
 }
 
 /** False for an unknown position and for a return to the start; true for jitter and other seeks. */
-function isPositionContinuing(before: PlaybackState, after: PlaybackState, now: number): boolean {
-  const expectedMs = computePosition(before, now);
-  const positionMs = computePosition(after, now);
+function isPositionContinuing(
+  { playback, hold }: FilteredPosition,
+  reading: PlaybackState,
+  now: number,
+): boolean {
+  const expectedMs = computePosition(playback, now);
+  const positionMs = computePosition(reading, now);
   if (expectedMs === null || positionMs === null) return false;
-  return positionMs >= RESET_POSITION_MS || positionMs > expectedMs / 2;
+  // No poll runs in the background, so the reading that confirms a restart can be much later.
+  const elapsedMs = hold?.kind === 'restart' ? (now - hold.startedAt) * playback.rate : 0;
+  return positionMs - elapsedMs >= RESET_POSITION_MS || positionMs > (expectedMs + elapsedMs) / 2;
+}
+
+function hasRestarted(previous: FilteredPosition, reading: PlaybackState, now: number): boolean {
+  const wasPastStart = (computePosition(previous.playback, now) ?? 0) >= RESET_POSITION_MS;
+  return wasPastStart && !isPositionContinuing(previous, reading, now);
+}
+
+/** In car Bluetooth mode, a player replaces the title with each lyric line. */
+function isLyricLineTitle(session: MediaSession, track: Track): boolean {
+  const { artist, album, durationMs } = session;
+  // Some players then move the title into the artist field.
+  const hasSameArtist =
+    artist === track.artist || (artist.includes(track.title) && artist.includes(track.artist));
+  return (
+    hasSameArtist && album === track.album && durationMs !== null && durationMs === track.durationMs
+  );
 }
 
 function continueTrack(
   previous: FollowedSession,
   session: MediaSession,
   now: number,
-): FollowedSession | null {
-  const { track } = previous;
-  const isSameRelease = session.artist === track.artist && session.album === track.album;
-  if (session.id !== previous.session.id || !isSameRelease) return null;
-
+): FollowedTrack | null {
+  if (session.id !== previous.session.id) return null;
+  const { track, startedAt, titleChangedAt } = previous;
+  const hasJustStarted = Math.abs(now - startedAt) < STALE_READING_WINDOW_MS;
   const reading = createPlaybackState(session, track.id);
-  const isPreviousPositionReliable =
-    previous.hold !== null || Math.abs(now - previous.trackChangedAt) >= STALE_POSITION_WINDOW_MS;
-  const filtered = isPreviousPositionReliable
-    ? filterPosition(previous, reading, track.durationMs, now)
-    : { playback: reading, hold: null };
-  const continued = { ...previous, ...filtered, session };
+  const filtered =
+    hasJustStarted && previous.hold === null
+      ? { playback: reading, hold: null }
+      : filterPosition(previous, reading, track.durationMs, now);
+  const continued = { ...filtered, track, startedAt };
 
   if (session.title === track.title) {
-    return session.durationMs === null || session.durationMs === track.durationMs
-      ? continued
-      : null;
+    const hasSameDuration = session.durationMs === null || session.durationMs === track.durationMs;
+    if (session.artist !== track.artist || session.album !== track.album || !hasSameDuration) {
+      return null;
+    }
+    const isRestart = hasRestarted(previous, filtered.playback, now);
+    return isRestart ? { ...continued, startedAt: now } : continued;
   }
 
-  // In car Bluetooth mode, a player replaces the title with each lyric line.
-  if (track.durationMs === null || session.durationMs !== track.durationMs) return null;
+  // A title that is older than the track's start belongs to the previous track.
+  const isTitleStale = hasJustStarted && startedAt - titleChangedAt >= STALE_READING_WINDOW_MS;
+  if (isTitleStale || !isLyricLineTitle(session, track)) return null;
   if (previous.hold?.kind === 'seek') return continued;
   // A jump to 0 together with a new title needs no confirmation.
   const playback = session.title === previous.session.title ? filtered.playback : reading;
-  return isPositionContinuing(previous.playback, playback, now) ? continued : null;
+  return isPositionContinuing(previous, playback, now) ? continued : null;
 }
 
 /** Applies a reading of the selected session. Returns null for an advertisement. */
@@ -88,5 +112,9 @@ export function followSession(
   now: number,
 ): FollowedSession | null {
   if (session.isAdvertisement) return null;
-  return (previous && continueTrack(previous, session, now)) ?? startTrack(session, now);
+  const followed = (previous && continueTrack(previous, session, now)) ?? startTrack(session, now);
+  const isTitleUnchanged =
+    previous?.session.title === session.title && previous.track.durationMs !== null;
+  const titleChangedAt = isTitleUnchanged ? previous.titleChangedAt : now;
+  return followed && { ...followed, session, titleChangedAt };
 }

@@ -94,9 +94,23 @@ it('prefers the closest known duration', () => {
 });
 
 it('prefers the undecorated title among equals', () => {
-  expect(findBestId([{ id: 'spanish', title: 'Song (Spanish Version)' }, { id: 'original' }])).toBe(
-    'original',
-  );
+  expect(findBestId([{ id: 'remix', title: 'Song (Remix)' }, { id: 'original' }])).toBe('original');
+});
+
+it("prefers the player's own edition among equals", () => {
+  const results = [{ id: 'original' }, { id: 'remix', title: 'Song (Remix)' }].map(buildResult);
+  expect(findBestMatch(results, { ...QUERY, fullTitle: 'Song - Remix' }).id).toBe('remix');
+});
+
+it.each([
+  ['Song (Spanish Version)', 'Song', false],
+  ['Song', 'Song - Versión en Español', false],
+  ['Song', 'Song（粤语版）', false],
+  ['Song (English Ver.)', 'Song (Korean Ver.)', false],
+  ['Song (Japanese Version)', 'Song -Japanese ver.-', true],
+  ['Song', 'Song (Album Version)', true],
+])('the result %s has the language of %s: %s', (title, fullTitle, expected) => {
+  expect(isMatch({ title }, { fullTitle })).toBe(expected);
 });
 
 it('ranks full matches, then matching names, then the rest', () => {

@@ -1,4 +1,5 @@
 import { createNameKey } from './metadata/createNameKey';
+import { findVersionLanguage } from './metadata/findVersionLanguage';
 import { matchesArtist } from './metadata/matchesArtist';
 import type { TrackNames } from './metadata/trackNames';
 import type { LyricsResult } from './model';
@@ -9,15 +10,26 @@ export const DURATION_TOLERANCE_MS = 3000;
 /** `title` and `artist` are normalized. */
 export interface LyricsQuery extends TrackNames {
   durationMs: number | null;
+  /** The title with its decorations. Defaults to `title`. */
+  fullTitle?: string;
 }
 
 /** Returns the results with the names of `query`: synced first, then by closeness of duration. */
 function findNameMatches(results: readonly LyricsResult[], query: LyricsQuery): LyricsResult[] {
   const titleKey = createNameKey(query.title);
+  const { fullTitle = query.title } = query;
+  const fullTitleKey = createNameKey(fullTitle);
+  const language = findVersionLanguage(fullTitle);
   function hasQueryNames(result: LyricsResult): boolean {
     const { title, artist } = normalizeNames(result);
-    return createNameKey(title) === titleKey && matchesArtist(artist, query.artist);
+    return (
+      createNameKey(title) === titleKey &&
+      matchesArtist(artist, query.artist) &&
+      findVersionLanguage(result.title) === language
+    );
   }
+  const isSameEdition = (result: LyricsResult): boolean =>
+    createNameKey(result.title) === fullTitleKey;
   // An unknown duration sorts after every duration within the tolerance.
   const getDistanceMs = (result: LyricsResult): number =>
     computeDistanceMs(result, query) ?? DURATION_TOLERANCE_MS + 1;
@@ -26,6 +38,7 @@ function findNameMatches(results: readonly LyricsResult[], query: LyricsQuery): 
     (first, second) =>
       Number(second.synced) - Number(first.synced) ||
       getDistanceMs(first) - getDistanceMs(second) ||
+      Number(isSameEdition(second)) - Number(isSameEdition(first)) ||
       // The shorter title has fewer decorations.
       first.title.length - second.title.length,
   );
