@@ -35,6 +35,7 @@ describe('requests', () => {
       'no-track',
     ],
     ['a session that has not played', { state: 'paused' }, 'not-played'],
+    ['a track without an artist', { artist: '<unknown>' }, 'not-found'],
     ['media over 20 minutes', { durationMs: 1_200_001 }, 'long-media'],
   ])('sends none for %s', async (_, fields, expectedStatus) => {
     const testApp = await startWithOverlay(fields);
@@ -138,6 +139,29 @@ describe('a missing duration', () => {
   });
 });
 
+it('keeps the lyrics on screen when the player corrects the duration by a second', async () => {
+  const testApp = await startWithLyrics();
+  await updateSession(testApp, { durationMs: 202_000 });
+  expect(getLookupStatus(testApp)).toBe('found');
+});
+
+describe('a version in another language', () => {
+  const title = 'Song (Japanese Ver.)';
+
+  it('gets its own result among results of equal duration', async () => {
+    const results = [buildResult(), buildResult({ id: 'japanese', title })];
+    const testApp = await startWithOverlay({ title }, { results });
+    await advanceTime(500);
+    expect(getEntry(testApp).origin.resultId).toBe('japanese');
+  });
+
+  it('gets neither the cached nor the fetched lyrics of the original', async () => {
+    const testApp = await startWithLyrics({ title });
+    await advanceTime(500);
+    expect(getLookupStatus(testApp)).toBe('not-found');
+  });
+});
+
 describe('a late response', () => {
   async function startWithHeldRequest() {
     const testApp = await startWithOverlay();
@@ -152,6 +176,16 @@ describe('a late response', () => {
     testApp.fakes.lyricsProvider.gate.release();
     await advanceTime();
     expect(getLookupStatus(testApp)).toBe('searching');
+  });
+
+  it('causes no search for the first artist after the source is removed', async () => {
+    const testApp = await startWithOverlay({ artist: 'Band, Sorrel' }, { results: [] });
+    testApp.fakes.lyricsProvider.gate.hold();
+    await advanceTime(500);
+    testApp.app.controllers.lyricsSource.saveAddress('');
+    testApp.fakes.lyricsProvider.gate.release();
+    await advanceTime();
+    expect(countRequests(testApp)).toBe(1);
   });
 
   it('does not replace a manual match', async () => {

@@ -18,6 +18,8 @@ export type LyricsLookup =
         | RequestFailure;
     };
 
+export type MissingStatus = Exclude<LyricsLookup['status'], 'found'>;
+
 export interface LyricsStoreState {
   /** Always describes the current track. */
   lookup: LyricsLookup;
@@ -29,4 +31,9 @@ export function createLyricsStore(): StoreApi<LyricsStoreState> {
 
 export function selectEntry({ lookup }: LyricsStoreState): LyricsEntry | null {
   return lookup.status === 'found' ? lookup.entry : null;
+}
+
+/** Notifies no listener when the status is unchanged. */
+export function setLookupStatus(store: StoreApi<LyricsStoreState>, status: MissingStatus): void {
+  if (store.getState().lookup.status !== status) store.setState({ lookup: { status } });
 }

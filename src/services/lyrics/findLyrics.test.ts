@@ -11,6 +11,7 @@ async function findByArtist(artist, nextFailures = []) {
     createLyricsClient(() => provider),
     'https://example.org',
     query,
+    () => false,
   );
   return { status: response.status, artists: provider.requests.map((request) => request.artist) };
 }

@@ -19,10 +19,13 @@ export async function findLyrics(
   client: LyricsClient,
   baseUrl: string,
   query: LyricsQuery,
+  isCancelled: () => boolean,
 ): Promise<SourceResponse<LyricsResult>> {
+  // A title alone, such as "Track 01" or the name of a voice recording, identifies no song.
+  if (query.artist === '') return { status: 'not-found' };
   const response = await searchForMatch(client, baseUrl, query);
   const [firstName, ...otherNames] = splitArtistNames(query.artist);
   const isArtistList = firstName !== undefined && otherNames.length > 0;
-  if (response.status !== 'not-found' || !isArtistList) return response;
+  if (response.status !== 'not-found' || !isArtistList || isCancelled()) return response;
   return searchForMatch(client, baseUrl, { ...query, artist: firstName });
 }
