@@ -7,7 +7,6 @@ import type {
 } from '@/services/dependencies/overlayWindow';
 import { createEmitter, type Emitter } from './emitter';
 import type { FakePermissions } from './fakePermissions';
-import { createResponseGate, type ResponseGate } from './responseGate';
 
 interface FakeWindowState {
   /** Null while the window is hidden. */
@@ -19,8 +18,6 @@ interface FakeWindowState {
 export interface FakeOverlayWindow extends OverlayWindow {
   store: StoreApi<FakeWindowState>;
   emitter: Emitter<OverlayWindowEvent>;
-  /** Holds or delays the promise of `showOverlay`. The window is added at the call. */
-  showGate: ResponseGate;
   showCount: number;
   /** True makes `showOverlay` reject with `window-refused`. */
   isRefused: boolean;
@@ -38,7 +35,6 @@ export function createFakeOverlayWindow(permissions: FakePermissions): FakeOverl
   const fake: FakeOverlayWindow = {
     store,
     emitter,
-    showGate: createResponseGate(),
     showCount: 0,
     isRefused: false,
     subscribe: emitter.subscribe,
@@ -48,14 +44,17 @@ export function createFakeOverlayWindow(permissions: FakePermissions): FakeOverl
       if (event.kind === 'window-lost') fake.hideOverlay();
       emitter.emit(event);
     },
-    async showOverlay(bounds) {
+    showOverlay(bounds) {
       fake.showCount += 1;
       if (!permissions.isGranted('overlay')) {
-        throw new CodedError('permission-denied', 'The overlay permission is not granted.');
+        return Promise.reject(
+          new CodedError('permission-denied', 'The overlay permission is not granted.'),
+        );
       }
-      if (fake.isRefused) throw new CodedError('window-refused', 'isRefused is true.');
+      if (fake.isRefused)
+        return Promise.reject(new CodedError('window-refused', 'isRefused is true.'));
       store.setState({ ...HIDDEN_STATE, bounds });
-      await fake.showGate.waitUntilOpen();
+      return Promise.resolve();
     },
     hideOverlay() {
       store.setState(HIDDEN_STATE);

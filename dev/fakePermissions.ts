@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand';
-import { CodedError } from '@/services/CodedError';
 import type {
   PermissionName,
   Permissions,
@@ -18,8 +17,6 @@ interface FakePermissionsState {
 export interface FakePermissions extends Permissions {
   store: StoreApi<FakePermissionsState>;
   emitter: Emitter<PermissionStatus>;
-  /** False makes `openSettingsPage` reject. */
-  hasSettingsPages: boolean;
   notificationRequestCount: number;
   revocationNotificationCount: number;
   isGranted: (name: PermissionName) => boolean;
@@ -50,7 +47,6 @@ export function createFakePermissions(device: FakeDevice): FakePermissions {
   const permissions: FakePermissions = {
     store,
     emitter,
-    hasSettingsPages: true,
     notificationRequestCount: 0,
     revocationNotificationCount: 0,
     subscribe: emitter.subscribe,
@@ -65,9 +61,6 @@ export function createFakePermissions(device: FakeDevice): FakePermissions {
     },
     readStatus: () => Promise.resolve(store.getState().status),
     openSettingsPage(page) {
-      if (!permissions.hasSettingsPages) {
-        return Promise.reject(new CodedError('activity-not-found', `No settings page: ${page}.`));
-      }
       store.setState({ openPage: page });
       device.setState({ isActivityVisible: false });
       return Promise.resolve();
