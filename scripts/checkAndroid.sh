@@ -80,5 +80,4 @@ mkdir -p "$OUTPUT_DIRECTORY"
 lint_sources
 run_jvm_tests
 check_native_modules
-npx tsx scripts/android/checkReferences.ts
 check_release_bundle

@@ -1,57 +1,53 @@
 // Checks that each generated spec has a registered Kotlin class that overrides all its methods.
-import {
-  ANDROID_SOURCE_DIRECTORY,
-  findCaptures,
-  readSourceFiles,
-  reportResult,
-  type SourceFile,
-} from './checkHelpers';
+import { ok } from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 
+const KOTLIN_DIRECTORY = 'android/app/src/main/java/app/cueline';
 const KOTLIN_TYPES: Record<string, string> = { boolean: 'Boolean', double: 'Double' };
 
-/** A signature has the form `name(KotlinType, KotlinType)`. */
-function listAbstractSignatures(javaText: string): string[] {
-  return findCaptures(javaText, /public abstract \w+ (\w+)\(([^)]*)\)/g).map(
-    ([name = '', parameters = '']) => {
-      const types = findCaptures(parameters, /(\w+) \w+(?:,|$)/g).flat();
-      return `${name}(${types.map((type) => KOTLIN_TYPES[type] ?? type).join(', ')})`;
-    },
-  );
+interface SourceFile {
+  className: string;
+  text: string;
 }
 
-function listOverrideSignatures(kotlinText: string): string[] {
-  return findCaptures(kotlinText, /override fun (\w+)\(([^)]*)\)/g).map(
-    ([name = '', parameters = '']) =>
-      `${name}(${findCaptures(parameters, /: (\w+)/g).join(', ')})`,
-  );
+function readSourceFiles(directory: string, extension: string): SourceFile[] {
+  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
+    .filter((relativePath) => relativePath.endsWith(extension))
+    .map((relativePath) => ({
+      className: path.basename(relativePath, extension),
+      text: readFileSync(path.join(directory, relativePath), 'utf8'),
+    }));
 }
 
-function findModuleErrors(spec: SourceFile, kotlinFiles: SourceFile[]): string[] {
-  const moduleFile = kotlinFiles.find(({ text }) =>
-    new RegExp(`:\\s+${spec.name}\\(`).test(text),
-  );
-  if (!moduleFile) return [`No Kotlin class extends ${spec.name}`];
-
-  const overrides = listOverrideSignatures(moduleFile.text);
-  const errors = listAbstractSignatures(spec.text)
-    .filter((signature) => !overrides.includes(signature))
-    .map((signature) => `${moduleFile.filePath} does not override ${signature}`);
-
-  const registration = `${spec.name}.NAME to ::${moduleFile.name},`;
-  const packageFile = kotlinFiles.find(({ name }) => name === 'CuelinePackage');
-  if (!packageFile?.text.includes(registration)) {
-    errors.push(`CuelinePackage.kt lacks the entry "${registration}"`);
-  }
-  return errors;
+/** Returns `name(KotlinType, KotlinType)` for each method that `methodPattern` matches. */
+function listSignatures(text: string, methodPattern: RegExp, typePattern: RegExp): string[] {
+  return [...text.matchAll(methodPattern)].map(([, name = '', parameters = '']) => {
+    const types = [...parameters.matchAll(typePattern)].map(([, type = '']) => type);
+    return `${name}(${types.map((type) => KOTLIN_TYPES[type] ?? type).join(', ')})`;
+  });
 }
 
 const [specDirectory] = process.argv.slice(2);
-if (!specDirectory) throw new Error('Usage: checkNativeModules.ts GENERATED_JAVA_DIRECTORY');
+ok(specDirectory, 'Usage: checkNativeModules.ts GENERATED_JAVA_DIRECTORY');
 
 const specs = readSourceFiles(specDirectory, '.java');
-if (specs.length === 0) throw new Error(`${specDirectory} contains no generated spec`);
-const kotlinFiles = readSourceFiles(ANDROID_SOURCE_DIRECTORY, '.kt');
-reportResult(
-  specs.flatMap((spec) => findModuleErrors(spec, kotlinFiles)),
-  `${specs.length} native modules implement their specs and are registered`,
-);
+ok(specs.length > 0, `${specDirectory} contains no generated spec`);
+const kotlinFiles = readSourceFiles(KOTLIN_DIRECTORY, '.kt');
+const packageText = readFileSync(path.join(KOTLIN_DIRECTORY, 'CuelinePackage.kt'), 'utf8');
+
+for (const spec of specs) {
+  const superclassPattern = new RegExp(`:\\s+${spec.className}\\(`);
+  const moduleFile = kotlinFiles.find(({ text }) => superclassPattern.test(text));
+  ok(moduleFile, `No Kotlin class extends ${spec.className}`);
+
+  const methods = listSignatures(spec.text, /abstract \w+ (\w+)\(([^)]*)\)/g, /(\w+) \w+(?:,|$)/g);
+  const overrides = listSignatures(moduleFile.text, /override fun (\w+)\(([^)]*)\)/g, /: (\w+)/g);
+  for (const signature of methods) {
+    ok(overrides.includes(signature), `${moduleFile.className} does not override ${signature}`);
+  }
+
+  const registration = `${spec.className}.NAME to ::${moduleFile.className},`;
+  ok(packageText.includes(registration), `CuelinePackage.kt lacks the entry "${registration}"`);
+}
+console.log(`${specs.length} native modules implement their specs and are registered`);
