@@ -28,6 +28,7 @@ it('joins texts that share a timestamp, in file order', () => {
 
 it.each([
   ['a repeated text', '[00:01]Rope\n[00:01]Rope'],
+  ['the placeholder of a missing translation', '[00:01]Rope\n[00:01]//'],
   ['an empty text before', '[00:01]\n[00:01]Rope'],
   ['an empty text after', '[00:01]Rope\n[00:01]'],
 ])('does not join %s', (_, text) => {
@@ -44,6 +45,9 @@ it.each([
   ['［01：02.25］', 62_250],
   ['[00:01:02.25]', 62_250],
   ['[1:00:02,250]', 3_602_250],
+  ['[01:02.25-1]', 62_250],
+  ['[-00:00.40]', 0],
+  ['[ti:Rope][ar:Band][01:02.25]', 62_250],
   ['[100:00.00]', 6_000_000],
   ['\t\u200f[01:02.25]', 62_250],
 ])('reads the timestamp %s', (timestamp, timeMs) => {
@@ -58,8 +62,17 @@ it.each([
   '[00:00.00]<00:00.00>Rope <00:00.50>and rain',
   '[00:01.00]Rope [00:01.50]and [00:01.80]rain[00:02.00]',
   '[00:01.00] <00:01.00> Rope <00:01.50> and rain <00:02.00>',
+  '[00:01.00]<0,200,0>Rope <200,300,0>and rain',
 ])('removes the word timestamps from %s', (text) => {
   expect(parseTexts(text)).toEqual(['Rope and rain']);
+});
+
+it.each(['v1: ', 'v2:', 'F: '])('removes the voice marker "%s"', (marker) => {
+  expect(parseTexts(`[00:01]${marker}Rope`)).toEqual(['Rope']);
+});
+
+it('applies an offset tag that shares its line with other tags', () => {
+  expect(parseTimes('[ti:Rope][offset:500][00:01]Rope')).toEqual([500]);
 });
 
 it('keeps brackets that are not timestamps', () => {

@@ -26,6 +26,25 @@ it('omits ID tags from plain lyrics and keeps section names', () => {
   expect(parseLyricsFile(text).content.plainText).toBe('[Verse: Sorrel]\nRope\n\nRain');
 });
 
+it.each([
+  ['only the credits are timed', '[00:00.00]Words: Sorrel\nRope\nRain\nTram'],
+  [
+    'every timestamp is 0',
+    '[00:00.00]Words: Sorrel\n[00:00.00]Rope\n[00:00.00]Rain\n[00:00.00]Tram',
+  ],
+])('keeps all lines as plain lyrics when %s', (_, text) => {
+  expect(parseLyricsFile(text).content.plainText).toBe('Words: Sorrel\nRope\nRain\nTram');
+});
+
+it('stays synced when each timed line has an untimed translation', () => {
+  const text = '[ti:Rope]\n[00:01]Rope\nCuerda\n\n[00:02]Rain\nLluvia';
+  expect(parseLyricsFile(text).content.synced).toBe(true);
+});
+
+it.each(['\u0000', '\u001a'])('ignores the end-of-file marker %j', (marker) => {
+  expect(parseLyricsFile(`[00:01]Rope\r\n${marker}`).content.lines[0].text).toBe('Rope');
+});
+
 it('accepts 5,000 lines', () => {
   expect(parseLyricsFile(`${createTimestamps(5000)}Rope`).content.lines).toHaveLength(5000);
 });
