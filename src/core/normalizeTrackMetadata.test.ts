@@ -52,6 +52,22 @@ describe('titles', () => {
     'Amber Tram - From the Motion Picture "Low Tide"',
     'Amber Tram - from the series Low Tide',
     'Amber Tram - From Low Tide Original Soundtrack',
+    'Amber Tram - Sorrel VIP',
+    'Amber Tram - Sorrel Re-Edit',
+    'Amber Tram - Sorrel Refix',
+    'Amber Tram - Mixed',
+    'Amber Tram - Stripped',
+    'Amber Tram - Reimagined',
+    'Amber Tram - Speed Up',
+    'Amber Tram - Akustik',
+    'Amber Tram - Dal Vivo a Roma',
+    'Amber Tram - Live i Oslo',
+    'Amber Tram - Featured in "Low Tide"',
+    'Amber Tram - アニメver.',
+    'Amber Tram ＜Live＞',
+    'Amber Tram <Album Mix>',
+    'Amber Tram-《旧港》电视剧插曲',
+    'Amber Tram ‐ Live',
   ])('removes the edition from %s', (title) => {
     expect(normalize(title)).toEqual(SONG);
   });
@@ -64,6 +80,9 @@ describe('titles', () => {
     'Amber Tram - feat. Sorrel',
     'Amber Tram (Night Line) feat. Sorrel',
     'Amber Tram prod. Sorrel',
+    'Amber Tram feat Sorrel',
+    'Amber Tram Prod.By Sorrel',
+    'Amber Tram Produced by Sorrel',
   ])('removes the guest credit from %s', (title) => {
     expect(normalize(title)).toEqual(SONG);
   });
@@ -117,6 +136,11 @@ describe('titles', () => {
     'Say "Amber"',
     '「夜の市電」',
     'می\u200cروم',
+    'Amber Tram (Reprise)',
+    'Amber Tram - Love in Stereo',
+    'a feat of moss',
+    '<3',
+    'Amber Tram <Night Line>',
   ])('leaves %s unchanged', (title) => {
     expect(normalize(title).title).toBe(title);
   });
@@ -142,6 +166,10 @@ describe('artists', () => {
     'Quill Harbor;Sorrel',
     'Quill Harbor/岚序',
     'Quill Harbor (CV: Sorrel / Dov); Sorrel',
+    'Quill Harbor - 주제',
+    'Quill Harbor - Tópico',
+    'Quill Harbor feat Sorrel',
+    'Quill Harbor | Sorrel',
   ])('reduces %s to the main artist', (artist) => {
     expect(normalize(SONG.title, artist)).toEqual(SONG);
   });
@@ -180,6 +208,28 @@ describe('uploads', () => {
     ['Amber Tram - Live', 'Quill Harbor'],
     ['Amber Tram - Live - 2011 Remaster', 'Quill Harbor'],
     ['Amber Tram | Granary Sessions', 'Quill Harbor'],
+    ['Quill Harbor ― Amber Tram', 'Night Uploads'],
+    ['Quill Harbor - Amber Tram || Lyrics', 'Night Uploads'],
+    ['🎵 Quill Harbor - Amber Tram 🔥🔥', 'Night Uploads'],
+    ['[Vietsub + Lyrics] Quill Harbor - Amber Tram', 'Night Uploads'],
+    ['[가사/해석] Quill Harbor - Amber Tram', 'Night Uploads'],
+    ['01. Quill Harbor - Amber Tram', 'Night Uploads'],
+    ['Quill Harbor - Amber Tram *NEW*', 'Night Uploads'],
+    ['Quill Harbor - Amber Tram (with lyrics).wmv', 'Night Uploads'],
+    ['Quill Harbor - Amber Tram (Sorrel Flip) FREE DL', 'Night Uploads'],
+    ["Quill Harbor - 'Amber Tram' Dance Practice", 'Night Uploads'],
+    ['Quill Harbor «Amber Tram» (Official Video)', 'Night Uploads'],
+    ['Quill Harbor〈Amber Tram〉Official MV', 'Night Uploads'],
+    ['Quill Harbor｢Amber Tram｣Music Video', 'Night Uploads'],
+    ['Quill Harbor MV「Amber Tram」', 'Night Uploads'],
+    ['Quill Harbor [ Amber Tram ] Official Music Video', 'Night Uploads'],
+    ['Quill Harbor - Amber Tram『风吹过了旧港』【動態歌詞】', 'Night Uploads'],
+    ["Quill Harbor 'Amber Tram' Live Clip", 'Night Labels'],
+    ['Amber Tram - OUT NOW', 'Quill Harbor'],
+    ['Amber Tram by Quill Harbor', 'Quill Harbor'],
+    ['Quill Harbor-Amber Tram', 'Quill Harbor'],
+    ['Amber Tram - Quill Harbor', 'Quill Harbor Music'],
+    ['Amber Tram - Quill Harbor', 'quillharborofficial'],
   ])('reads %s from the channel %s', (title, channel) => {
     expect(normalize(title, channel, YOUTUBE)).toEqual(SONG);
   });
@@ -191,8 +241,35 @@ describe('uploads', () => {
     "Rock 'n' Rust",
     'Tram #9',
     '[TRAM]',
+    'Heart in 4K',
+    'Lights Out Now',
+    '「さよなら」の切符',
+    'Stand by the Weir',
   ])('keeps the title in "Quill Harbor - %s"', (title) => {
     expect(normalize(`Quill Harbor - ${title}`, SONG.artist, YOUTUBE).title).toBe(title);
+  });
+
+  it.each(['[Quill] - Amber Tram', '(Q)UILL - Amber Tram'])(
+    'keeps the brackets of the artist in %s',
+    (title) => {
+      expect(normalize(title, 'Night Uploads', YOUTUBE).artist).toBe(title.split(' - ')[0]);
+    },
+  );
+
+  it('splits at a title that ends like an edition', () => {
+    const title = 'Quill Harbor - Love in Stereo';
+    expect(normalize(title, 'Night Uploads', YOUTUBE)).toEqual({
+      ...SONG,
+      title: 'Love in Stereo',
+    });
+  });
+
+  it('keeps the Chinese names of a bilingual video title', () => {
+    const title = '简沐 Jian Mu【竹影邮差 Bamboo Postman】Official MV';
+    expect(normalize(title, 'Night Labels', YOUTUBE)).toEqual({
+      title: '竹影邮差',
+      artist: '简沐',
+    });
   });
 
   it('reads a labelled upload in YouTube Music', () => {
@@ -222,6 +299,15 @@ describe('files and streams', () => {
     ['03 Amber Tram.opus', 'Quill Harbor'],
     ['03 - Amber Tram', 'Quill Harbor'],
     ['Quill Harbor - Amber Tram', 'Quill Harbor'],
+    ['105 - Quill Harbor - Amber Tram.dsf', ''],
+    ['A1. Quill Harbor - Amber Tram.flac', ''],
+    ['(05) Quill Harbor - Amber Tram.mka', ''],
+    ['[example.org] Quill Harbor - Amber Tram.mp3', ''],
+    ['Quill Harbor - Amber Tram', 'Artista desconocido'],
+    ['Quill Harbor - Amber Tram', 'Unbekannter Künstler'],
+    ['Quill Harbor - Amber Tram', '未知歌手'],
+    ['Quill Harbor - Amber Tram', '不明なアーティスト'],
+    ['Quill Harbor - Amber Tram', '알 수 없는 아티스트'],
   ])('reads %s by "%s"', (title, artist) => {
     expect(normalize(title, artist, VLC)).toEqual(SONG);
   });

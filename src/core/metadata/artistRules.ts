@@ -1,15 +1,17 @@
 import { removeBracketGroups } from './brackets';
-import { GUEST_CREDIT_PATTERN } from './labels';
+import { removeGuestCredit } from './labels';
 import { applyRules, createRemovalRule, createSuffixRule, type NameRule } from './nameRule';
 
-const UNKNOWN_ARTIST_PATTERN = /^(?:<unknown>|\[unknown\]|unknown(?: artist)?)$/i;
+const UNKNOWN_ARTIST_PATTERN =
+  /^(?:<unknown>|\[unknown\]|unknown(?: artist)?|artista desco(?:nocido|nhecido)|artiste inconnu|unbekannter (?:künstler|interpret)|неизвестный исполнитель|未知(?:歌手|艺术家|藝術家)|不明なアーティスト|알 수 없는 아티스트)$/i;
 
 /** YouTube's generated channels, whose titles are plain song titles. */
-export const TOPIC_CHANNEL_PATTERN = / [-–] (?:Topic|Tema|Thema|Sujet|Тема|トピック)$/;
+export const TOPIC_CHANNEL_PATTERN =
+  / [-–] (?:Topic|Tema|Thema|Sujet|Tópico|Argomento|Konu|Тема|トピック|主[题題]|주제)$/;
 
 const CJK_LETTER = '[\\u3040-\\u9fff\\uac00-\\ud7af]';
 const CERTAIN_SEPARATOR_PATTERN = new RegExp(
-  `[;；、／]| / |(?<=${CJK_LETTER})/|/(?=${CJK_LETTER})`,
+  `[;；、／]| [/|] |(?<=${CJK_LETTER})/|/(?=${CJK_LETTER})`,
 );
 /** These also occur inside one artist's name. */
 const POSSIBLE_SEPARATOR_PATTERN = /[,，&＆/×]| (?:and|with|x|vs\.?|\+|y|e|et|und|и) /i;
@@ -20,7 +22,6 @@ const removeTopicSuffix = createRemovalRule(TOPIC_CHANNEL_PATTERN);
 const removeOfficialSuffix = createRemovalRule(
   /(?: -)? (?:official|oficial|officiel)(?: youtube)?(?: channel)?$|公式(?:チャンネル)?$|官方(?:频道|頻道)$/i,
 );
-const removeGuestCredit = createSuffixRule(GUEST_CREDIT_PATTERN);
 const removeLaterArtists = createSuffixRule(CERTAIN_SEPARATOR_PATTERN);
 
 /** A VEVO channel joins the words of the name, as in "VelmoraTideVEVO". */

@@ -6,21 +6,24 @@ function joinAlternatives(...alternatives: string[]): string {
 }
 
 const YEAR = '(?:19|20)\\d\\d';
+/** After these words, a label is the end of a phrase, as in "Love in Stereo". */
+const OUTSIDE_PHRASE = '(?<!\\b(?:in|for|of|my|your))';
 
 /** Name an edition after any words, as in "Radio Edit" or "Dunmere Remix". */
 const EDITION_NOUNS = joinAlternatives(
   're-?master(?:ed|izad[oa]|isée?|izzat[oa])?|re-?recorded|recording|sessions?',
-  'version|versión|versão|versione|ver\\.?|edition|edit(?:ed)?|\\d\\dth anniversary',
-  'mix|re-?mix(?:ed)?|rmx|rework|bootleg|mashup|ремикс|ремастер|версия',
+  'version|versión|versão|versione|ver\\.?|edition|(?:re-)?edit(?:ed)?|\\d\\dth anniversary',
+  'mix|re-?mix(?:ed)?|rmx|refix|vip|rework|reimagined|bootleg|mashup|ремикс|ремастер|версия',
   'mono|stereo|explicit|deluxe|extended|bonus track|spotify singles|amazon (?:music )?original',
   'en vivo|ao vivo|en directo|dal vivo|unplugged',
-  'acoustic|acústic[oa]|acoustique|instrumental|inst\\.|orchestral|a ?capp?ella|karaoke|off vocal',
-  'demo(?: \\d)?|outtake|take \\d{1,2}|alternate take|sped up|slowed(?: down)?|reverb(?:ed)?|nightcore',
+  'acoustic|acústic[oa]|acoustique|akusti(?:k|sch)|instrumental|inst\\.|orchestral|a ?capp?ella|karaoke|off vocal',
+  'demo(?: \\d)?|outtake|take \\d{1,2}|alternate take|spee?d up|8d audio|slowed(?: down)?|reverb(?:ed)?|nightcore',
   'soundtrack|ost|tv size',
 );
 
 /** These also end song titles, as in "Take Cover", so they count only alone or after a qualifier. */
-const AMBIGUOUS_EDITION_NOUNS = '(?:live|cut|cover|clean|master|single|bonus|dub|vip)';
+const AMBIGUOUS_EDITION_NOUNS =
+  '(?:live|cut|cover|clean|master|single|bonus|dub|mixed|stripped|redux|lo-?fi)';
 const EDITION_QUALIFIERS = joinAlternatives(
   `${EDITION_NOUNS}|${YEAR}|[/+;]`,
   "radio|short|director's|piano|guitar|vocal|club|digital|studio",
@@ -28,15 +31,15 @@ const EDITION_QUALIFIERS = joinAlternatives(
 
 /** Name an edition before any words, as in "Live at Harrowick Hall". */
 const EDITION_OPENINGS = joinAlternatives(
-  '(?:live|recorded|en vivo|ao vivo|en directo) (?:(?:at|in|from|on|en|em|no|na|desde|aus|à) |[@/(\\d])',
+  '(?:live|recorded|en vivo|ao vivo|en directo|dal vivo) (?:(?:at|in?|from|on|en|em|no|na|nel|desde|aus|[aà]) |[@/(\\d])',
   'live[,/;]|recorded live|remastered |remix(?:ed)? by |versi(?:on|ón|one) |versão ',
-  '(?:theme |music )?from (?:["“\'‘]|the (?:original|motion|film|movie|series|musical|album))',
+  '(?:(?:theme |music )?from|featured in) (?:["“\'‘]|the (?:original|motion|film|movie|series|musical|album|first take))',
 );
 
 const EDITION_DATE = `(?:,? (?:in |en |em )?${YEAR}| '\\d\\d)?`;
 const EDITION_PATTERN = new RegExp(
   joinAlternatives(
-    `(?:^|[ /+])${EDITION_NOUNS}${EDITION_DATE}$`,
+    `(?:^|${OUTSIDE_PHRASE}[ /+]|[\\u3040-\\ud7af])${EDITION_NOUNS}${EDITION_DATE}$`,
     `(?:^|${EDITION_QUALIFIERS} )${AMBIGUOUS_EDITION_NOUNS}${EDITION_DATE}$`,
     `^${EDITION_OPENINGS}`,
     '(?:版|バージョン|リマスター|ライブ|伴奏|[题題头頭尾插挿]曲|主題歌|버전)$',
@@ -49,40 +52,42 @@ const VIDEO_LABELS = joinAlternatives(
   '(?:music|lyrics?|performance) video|(?:with |w/ ?)?lyrics|visuali[sz]er',
   '(?:v[ií]deo|videoclip|clipe?|[aá]udio) (?:oficial|officiel|ufficiale)',
   'offizielles (?:musik)?video|官方(?:完整版|高清)? ?mv|ミュージックビデオ',
-  'm/?v|pv|h[dq]|4k|(?:720|1080)p|free download',
+  'm/?v|pv|h[dq]|4k|(?:720|1080)p|free d(?:ownload|l)|dance practice|(?:live|special) clip',
 );
 
 const WHOLE_VIDEO_LABEL_PATTERN = new RegExp(
-  `^(?:${VIDEO_LABELS}|official|audio|video|letra|premiere)$`,
+  `^(?:${VIDEO_LABELS}|official|audio|video|letra|premiere|out now)$`,
   'i',
 );
 
 /** Matches up to three labels, such as " Official Video HD", at the end of a title. */
 export const TRAILING_VIDEO_LABELS_PATTERN = new RegExp(
-  `(?: [-–—|])?(?:(?: |(?<=[」』》]))${VIDEO_LABELS}){1,3}(?: ${YEAR})?$`,
+  `(?: [-–—|]{1,2})?(?:(?:${OUTSIDE_PHRASE} |(?<=[」｣』》〉]))${VIDEO_LABELS}){1,3}(?: ${YEAR})?$`,
   'i',
 );
 
 const CREDIT_WORDS = joinAlternatives(
-  'feat\\.|featuring |prod\\. |prod by ',
+  'feat\\.|featuring |prod\\. |prod(?:\\.| |uced )by ',
   // After a number, "ft" is a unit.
   '(?<!(?:\\d|\\b(?:two|three|four|five|six|ten)) )ft[. ]',
 );
 
 /** Matches where a guest credit starts. After non-Latin text, it needs no space. */
-export const GUEST_CREDIT_PATTERN = new RegExp(
-  `(?:^|,? |(?<=[^\\u0020-\\u024f]))${CREDIT_WORDS}`,
-  'i',
-);
+const GUEST_CREDIT_PATTERN = new RegExp(`(?:^|,? |(?<=[^\\u0020-\\u024f]))${CREDIT_WORDS}`, 'i');
 
 const PART_NUMBER_PATTERN = new RegExp(
   joinAlternatives(
     '^(?:parts?|pts?|parte|partie|teil|vol|volume|no|chapter|act)(?:\\. ?| )' +
       '(?:\\d|(?:[ivx]{1,5}|one|two|three|four|five)\\b)',
-    '^[ivx]{1,4}$',
+    '^(?:[ivx]{1,4}|reprise)$',
   ),
   'i',
 );
+
+/** Without its full stop, "feat" is a credit only in lower case and before a capital. */
+export function removeGuestCredit(name: string): string {
+  return name.split(GUEST_CREDIT_PATTERN, 1)[0]?.split(/ feat (?=[A-Z])/, 1)[0] ?? name;
+}
 
 export function isVideoLabel(text: string): boolean {
   return WHOLE_VIDEO_LABEL_PATTERN.test(text);

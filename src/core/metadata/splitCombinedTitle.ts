@@ -9,12 +9,13 @@ import type { TrackNames } from './trackNames';
 /** Players whose artist field is the uploader's channel. */
 const UPLOAD_PLAYER_PATTERN =
   /youtube(?!\.music)|newpipe|libretube|soundcloud|bili|chrome|firefox|browser|brave/;
-const FILE_EXTENSION_PATTERN = /\.(?:mp[34]|m4a|aac|flac|ogg|opus|wav|wma|aiff?|ape|webm)$/i;
+const FILE_EXTENSION_PATTERN =
+  /\.(?:mp[34]|m4a|aac|flac|ogg|opus|wav|wma|aiff?|ape|alac|ds[df]|mk[av]|wmv|webm)$/i;
 
 const removeFileExtension = createRemovalRule(FILE_EXTENSION_PATTERN);
 const replaceUnderscores: NameRule = (title) => title.replace(/[_ ]+/g, ' ');
 const removeTrackNumber = createRemovalRule(
-  /^(?:\d-)?(?:\d{1,2}(?: - |\.(?=\D))|0\d[ -])|^\d-\d\d /,
+  /^(?:\d-)?(?:\d{1,2}(?: - |\.(?=\D))|0\d[ -])|^(?:\d-\d\d|\(?\d\d\)|[A-D]\d\.|\d{3} -(?= .* - )) /,
 );
 /** Reads "Artist - Album - 03 Title" as "Artist - Title". */
 const removeAlbum = createRemovalRule(/(?<= - )[^-]{1,100} - \d\d (?:- )?/);
@@ -31,7 +32,7 @@ function isUpload({ title, artist, sourcePackage }: TrackMetadata): boolean {
 export function splitCombinedTitle(metadata: TrackMetadata): TrackNames {
   const { title } = metadata;
   const artist = normalizeArtist(metadata.artist);
-  if (isUpload(metadata)) return splitUploadTitle(title, artist);
+  if (isUpload(metadata)) return splitUploadTitle(removeFileExtension(title) || title, artist);
   if (artist === '' || FILE_EXTENSION_PATTERN.test(title)) {
     const names = splitUploadTitle(applyRules(title, FILE_NAME_RULES), artist);
     return { title: names.title, artist: artist || names.artist };

@@ -1,9 +1,9 @@
 import { removeBracketGroups } from './brackets';
-import { GUEST_CREDIT_PATTERN, isDecoration, isPartNumber } from './labels';
-import { applyRules, createRemovalRule, createSuffixRule, type NameRule } from './nameRule';
+import { isDecoration, isPartNumber, removeGuestCredit } from './labels';
+import { applyRules, createRemovalRule, type NameRule } from './nameRule';
 
-export const DASH_SEPARATOR_PATTERN = / [-–—－]{1,2} /;
-const ENCLOSED_SUFFIX_PATTERN = /[-~〜～]([^-~〜～]{1,40})[-~〜～]$/;
+export const DASH_SEPARATOR_PATTERN = / [-‐-―−－]{1,2} |-(?=《)/;
+const ENCLOSED_SUFFIX_PATTERN = /[-~〜～<＜]([^-~〜～<＜]{1,40})[-~〜～>＞]$/;
 
 /** Keeps the segments before the first one that is a decoration, and any part number after it. */
 function removeDashSuffixes(title: string): string {
@@ -15,16 +15,15 @@ function removeDashSuffixes(title: string): string {
     .join(' - ');
 }
 
-/** Japanese releases enclose the edition in dashes or tildes, as in "Title -TV size-". */
+/** Japanese releases enclose the edition in dashes, tildes or angle brackets, as in "Title -TV size-". */
 function removeEnclosedEdition(title: string): string {
   return title.replace(ENCLOSED_SUFFIX_PATTERN, (suffix, content: string) =>
     isDecoration(content.trim()) ? '' : suffix,
   );
 }
 
-const removePaddedTrackNumber = createRemovalRule(/^0\d(?: -|\.) /);
+export const removePaddedTrackNumber = createRemovalRule(/^0\d(?: -|\.) /);
 const removeExplicitSymbol = createRemovalRule(/[🅴🄴Ⓔ]$/u);
-const removeGuestCredit = createSuffixRule(GUEST_CREDIT_PATTERN);
 
 // Removing a suffix can leave a bracket group at the end, so that rule runs twice.
 const TITLE_RULES: readonly NameRule[] = [
