@@ -130,6 +130,14 @@ describe('a missing duration', () => {
     expect(getLookupStatus(testApp)).toBe('not-found');
   });
 
+  it('shows a match from a search that was opened before it arrived', async () => {
+    const testApp = await startWithOverlay({ durationMs: null });
+    const searchedTrack = selectTrack(testApp.app.stores.playback.getState());
+    await updateSession(testApp, { durationMs: 201_000 });
+    await testApp.app.controllers.manualMatch.chooseResult(searchedTrack, CHOSEN_RESULT);
+    expect(getEntry(testApp)?.plainText).toBe('Chosen lyrics');
+  });
+
   it('keeps a manual match that was chosen before it arrived', async () => {
     const testApp = await startWithOverlay({ durationMs: null });
     await chooseResult(testApp);
@@ -180,6 +188,17 @@ describe('a late response', () => {
 
   it('causes no search for the first artist after the source is removed', async () => {
     const testApp = await startWithOverlay({ artist: 'Band, Sorrel' }, { results: [] });
+    testApp.fakes.lyricsProvider.gate.hold();
+    await advanceTime(500);
+    testApp.app.controllers.lyricsSource.saveAddress('');
+    testApp.fakes.lyricsProvider.gate.release();
+    await advanceTime();
+    expect(countRequests(testApp)).toBe(1);
+  });
+
+  it('is not retried after a timeout once the source is removed', async () => {
+    const testApp = await startWithOverlay();
+    testApp.fakes.lyricsProvider.failure = 'timeout';
     testApp.fakes.lyricsProvider.gate.hold();
     await advanceTime(500);
     testApp.app.controllers.lyricsSource.saveAddress('');

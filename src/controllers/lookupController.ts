@@ -1,5 +1,5 @@
+import { isSameRecording } from '@/core/isSameRecording';
 import { createLyricsEntry } from '@/core/lyricsEntry';
-import { DURATION_TOLERANCE_MS } from '@/core/matchResults';
 import type { Track } from '@/core/model';
 import type { LyricsClient } from '@/services/lyrics/lyricsClientTypes';
 import type { LyricsCache } from '@/services/storage/storageTypes';
@@ -17,13 +17,6 @@ interface Options {
   lyricsClient: LyricsClient;
   writeEntry: WriteEntry;
   toast: ToastController;
-}
-
-/** True when the player has only reported a missing duration, or corrected it slightly. */
-function isSameRecording(previous: Track, track: Track): boolean {
-  if (previous.title !== track.title || previous.artist !== track.artist) return false;
-  if (previous.durationMs === null) return true;
-  return Math.abs((track.durationMs ?? Infinity) - previous.durationMs) <= DURATION_TOLERANCE_MS;
 }
 
 /** Finds the current track's lyrics: first in the cache, then at the lyrics source. */

@@ -1,3 +1,4 @@
+import { isSameRecording } from '@/core/isSameRecording';
 import {
   createLyricsEntry,
   getResultContent,
@@ -12,6 +13,7 @@ import { hasErrorCode } from '@/services/CodedError';
 import type { FilePicker, TextFile } from '@/services/dependencies/filePicker';
 import type { LyricsClient } from '@/services/lyrics/lyricsClientTypes';
 import type { Stores } from '@/stores/createStores';
+import { selectTrack } from '@/stores/playbackStore';
 import { findRequestBlocker } from '@/stores/requestBlocker';
 import type { FileImportOutcome, ManualMatchController } from './controllerTypes';
 import type { WriteEntry } from './entryWriter';
@@ -50,7 +52,15 @@ export function createManualMatchController({
   filePicker,
   writeEntry,
 }: ManualMatchDependencies): ManualMatchController {
-  function saveMatch(track: Track, content: LyricsContent, origin: LyricsOrigin): Promise<void> {
+  function saveMatch(
+    searchedTrack: Track,
+    content: LyricsContent,
+    origin: LyricsOrigin,
+  ): Promise<void> {
+    // A duration that arrives during the search changes the track's id.
+    const currentTrack = selectTrack(stores.playback.getState());
+    const track =
+      currentTrack && isSameRecording(searchedTrack, currentTrack) ? currentTrack : searchedTrack;
     const fields = { trackId: track.id, content, origin, manualMatch: true, now: Date.now() };
     return writeEntry(track, createLyricsEntry(fields));
   }

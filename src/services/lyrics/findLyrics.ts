@@ -3,17 +3,6 @@ import { splitArtistNames } from '@/core/metadata/artistRules';
 import type { LyricsResult } from '@/core/model';
 import type { LyricsClient, SourceResponse } from './lyricsClientTypes';
 
-async function searchForMatch(
-  client: LyricsClient,
-  baseUrl: string,
-  query: LyricsQuery,
-): Promise<SourceResponse<LyricsResult>> {
-  const response = await client.search(baseUrl, query);
-  if (response.status !== 'succeeded') return response;
-  const match = findBestMatch(response.value, query);
-  return match === null ? { status: 'not-found' } : { status: 'succeeded', value: match };
-}
-
 /** Finds the result that matches `query`. A miss for a list of artists is retried with the first. */
 export async function findLyrics(
   client: LyricsClient,
@@ -21,11 +10,19 @@ export async function findLyrics(
   query: LyricsQuery,
   isCancelled: () => boolean,
 ): Promise<SourceResponse<LyricsResult>> {
+  async function searchForMatch(artist: string): Promise<SourceResponse<LyricsResult>> {
+    const artistQuery = { ...query, artist };
+    const response = await client.search(baseUrl, artistQuery, isCancelled);
+    if (response.status !== 'succeeded') return response;
+    const match = findBestMatch(response.value, artistQuery);
+    return match === null ? { status: 'not-found' } : { status: 'succeeded', value: match };
+  }
+
   // A title alone, such as "Track 01" or the name of a voice recording, identifies no song.
   if (query.artist === '') return { status: 'not-found' };
-  const response = await searchForMatch(client, baseUrl, query);
+  const response = await searchForMatch(query.artist);
   const [firstName, ...otherNames] = splitArtistNames(query.artist);
   const isArtistList = firstName !== undefined && otherNames.length > 0;
   if (response.status !== 'not-found' || !isArtistList || isCancelled()) return response;
-  return searchForMatch(client, baseUrl, { ...query, artist: firstName });
+  return searchForMatch(firstName);
 }

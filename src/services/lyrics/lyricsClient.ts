@@ -51,15 +51,16 @@ export function createLyricsClient(
   async function sendWithRetry<Value>(
     baseUrl: string,
     request: Request<Value>,
+    isCancelled?: () => boolean,
   ): Promise<SourceResponse<Value>> {
     const response = await sendOnce(baseUrl, request);
     const isTimeout = response.status === 'unreachable' && response.cause === 'timeout';
-    return isTimeout ? sendOnce(baseUrl, request) : response;
+    return isTimeout && !isCancelled?.() ? sendOnce(baseUrl, request) : response;
   }
 
   return {
-    search: (baseUrl, { title, artist, durationMs }) =>
-      sendWithRetry(baseUrl, (provider) => provider.search(title, artist, durationMs)),
+    search: (baseUrl, { title, artist, durationMs }, isCancelled) =>
+      sendWithRetry(baseUrl, (provider) => provider.search(title, artist, durationMs), isCancelled),
     get: (baseUrl, resultId) => sendWithRetry(baseUrl, (provider) => provider.get(resultId)),
   };
 }

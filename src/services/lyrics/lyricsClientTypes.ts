@@ -13,6 +13,8 @@ export interface LyricsClient {
   search: (
     baseUrl: string,
     query: { title: string; artist: string; durationMs: number | null },
+    /** A cancelled search is not retried after a timeout. */
+    isCancelled?: () => boolean,
   ) => Promise<SourceResponse<LyricsResult[]>>;
   get: (baseUrl: string, resultId: string) => Promise<SourceResponse<LyricsResult>>;
 }
