@@ -4,7 +4,7 @@ import type { SecureStorage } from '@/services/dependencies/secureStorage';
 import type { Preferences } from '@/services/storage/storageTypes';
 import type { Stores } from '@/stores/createStores';
 import type { PurchaseStatus } from '@/stores/entitlementStore';
-import { subscribeToValue } from '@/stores/subscribeToValue';
+import { subscribeToActivityVisibility } from '@/stores/visibility';
 import type {
   EntitlementController,
   NavigationController,
@@ -13,7 +13,7 @@ import type {
 } from './controllerTypes';
 import { createEntitlementRecord } from './entitlementRecord';
 
-interface EntitlementDependencies {
+interface Options {
   stores: Stores;
   billing: Billing;
   secureStorage: SecureStorage;
@@ -34,10 +34,10 @@ const STATUS_BY_RESTORE_OUTCOME: Record<QueryOutcome, PurchaseStatus> = {
 };
 
 export function createEntitlementController(
-  dependencies: EntitlementDependencies,
+  options: Options,
 ): EntitlementController & { loadEntitlement: () => Promise<void> } {
-  const { stores, billing, settings, navigation, toast } = dependencies;
-  const record = createEntitlementRecord(dependencies.preferences, dependencies.secureStorage);
+  const { stores, billing, settings, navigation, toast } = options;
+  const record = createEntitlementRecord(options.preferences, options.secureStorage);
   /** Increases when a purchase starts, reports a result or is found, so that a query detects an overlap. */
   let purchaseEventCount = 0;
 
@@ -137,13 +137,9 @@ export function createEntitlementController(
       if (!rollerUnlocked && stores.settings.getState().mode === 'roller') {
         settings.saveSettings({ mode: 'list' });
       }
-      subscribeToValue(
-        [stores.device],
-        () => stores.device.getState().isActivityVisible,
-        (isActivityVisible) => {
-          if (isActivityVisible) void verifyEntitlement();
-        },
-      );
+      subscribeToActivityVisibility(stores, (isActivityVisible) => {
+        if (isActivityVisible) void verifyEntitlement();
+      });
       void verifyEntitlement();
     },
     chooseMode(mode) {

@@ -8,7 +8,7 @@ import { findRequestBlocker } from '@/stores/requestBlocker';
 import type { LibraryController, RefreshOutcome, ToastController } from './controllerTypes';
 import type { WriteEntry } from './entryWriter';
 
-interface LibraryControllerDependencies {
+interface Options {
   stores: Stores;
   cache: LyricsCache;
   lyricsClient: LyricsClient;
@@ -32,7 +32,7 @@ export function createLibraryController({
   lyricsClient,
   writeEntry,
   toast,
-}: LibraryControllerDependencies): LibraryController {
+}: Options): LibraryController {
   let isSubscribed = false;
   let latestReadId = 0;
 

@@ -24,7 +24,7 @@ const TEST_MESSAGES = {
   'invalid-response': "The server answered, but it isn't a lyrics service that Cueline can read.",
 };
 
-interface LyricsSourceDependencies {
+interface Options {
   stores: Stores;
   lyricsClient: LyricsClient;
   settings: SettingsController;
@@ -36,7 +36,7 @@ export function createLyricsSourceController({
   lyricsClient,
   settings,
   isCleartextAllowed,
-}: LyricsSourceDependencies): LyricsSourceController {
+}: Options): LyricsSourceController {
   return {
     saveAddress(address): AddressOutcome {
       const normalized = normalizeAddress(address, isCleartextAllowed);

@@ -39,7 +39,7 @@ function classifyPickerError(error: unknown): ImportProblem {
   return hasErrorCode(error, 'activity-not-found') ? 'no-picker' : 'unreadable';
 }
 
-interface ManualMatchDependencies {
+interface Options {
   stores: Stores;
   lyricsClient: LyricsClient;
   filePicker: FilePicker;
@@ -51,7 +51,7 @@ export function createManualMatchController({
   lyricsClient,
   filePicker,
   writeEntry,
-}: ManualMatchDependencies): ManualMatchController {
+}: Options): ManualMatchController {
   function saveMatch(
     searchedTrack: Track,
     content: LyricsContent,

@@ -1,7 +1,7 @@
 import type { Device } from '@/services/dependencies/device';
 import type { Stores } from '@/stores/createStores';
 import type { ScreenName, ScreenRequest } from '@/stores/navigationStore';
-import { subscribeToValue } from '@/stores/subscribeToValue';
+import { subscribeToActivityVisibility } from '@/stores/visibility';
 import type { NavigationController, OverlayController, ToastController } from './controllerTypes';
 
 interface Options {
@@ -43,13 +43,9 @@ export function createNavigationController(options: Options): NavigationControll
   stores.overlay.subscribe(() => {
     uncoveredScreen = null;
   });
-  subscribeToValue(
-    [stores.device],
-    () => stores.device.getState().isActivityVisible,
-    (isActivityVisible) => {
-      if (!isActivityVisible && !stores.navigation.getState().isFilePickerOpen) restoreOverlay();
-    },
-  );
+  subscribeToActivityVisibility(stores, (isActivityVisible) => {
+    if (!isActivityVisible && !stores.navigation.getState().isFilePickerOpen) restoreOverlay();
+  });
 
   return {
     openScreen,

@@ -2,7 +2,7 @@ import type { OverlayWindow, OverlayWindowEvent } from '@/services/dependencies/
 import type { Stores } from '@/stores/createStores';
 import { hasAllPermissions } from '@/stores/hasAllPermissions';
 import type { OverlayStoreState } from '@/stores/overlayStore';
-import { subscribeToValue } from '@/stores/subscribeToValue';
+import { subscribeToActivityVisibility } from '@/stores/visibility';
 import type { OverlayController, SettingsController, ToastController } from './controllerTypes';
 import type { PermissionRequests } from './permissionsController';
 
@@ -85,13 +85,9 @@ export function createOverlayController(options: Options): OverlayController {
   }
 
   overlayWindow.subscribe(handleWindowEvent);
-  subscribeToValue(
-    [stores.device],
-    () => stores.device.getState().isActivityVisible,
-    (isActivityVisible) => {
-      if (isActivityVisible) unlockOverlay();
-    },
-  );
+  subscribeToActivityVisibility(stores, (isActivityVisible) => {
+    if (isActivityVisible) unlockOverlay();
+  });
 
   return {
     showOverlay: () => {

@@ -15,7 +15,7 @@ import {
 import type { SettingsController, TranslationController } from './controllerTypes';
 import { createModelDownloads } from './modelDownloads';
 
-interface TranslationDependencies {
+interface Options {
   stores: Stores;
   translator: Translator;
   cache: LyricsCache;
@@ -41,7 +41,7 @@ export function createTranslationController({
   translator,
   cache,
   settings,
-}: TranslationDependencies): TranslationController {
+}: Options): TranslationController {
   const downloads = createModelDownloads(stores, translator);
   let currentJob: TranslationJob | null = null;
 

@@ -19,3 +19,11 @@ export function subscribeToVisibility(
     listener,
   );
 }
+
+/** Calls `listener` each time the Activity starts or stops. */
+export function subscribeToActivityVisibility(
+  stores: Stores,
+  listener: (isActivityVisible: boolean) => void,
+): void {
+  subscribeToValue([stores.device], () => stores.device.getState().isActivityVisible, listener);
+}

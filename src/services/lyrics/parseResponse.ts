@@ -1,10 +1,9 @@
 import * as v from 'valibot';
 import { MAX_LYRICS_LINE_COUNT, MAX_LYRICS_SIZE_BYTES } from '@/core/lyricsEntry';
+import { measureSizeBytes } from '@/core/measureSizeBytes';
 import type { LyricsResult } from '@/core/model';
 import { LINE_BREAK_PATTERN } from '@/core/parseLrc';
 import { CodedError } from '@/services/CodedError';
-
-const textEncoder = new TextEncoder();
 
 const millisecondsSchema = v.pipe(
   v.number(),
@@ -42,7 +41,7 @@ const resultSchema = v.pipe(
     v.object({ ...commonEntries, synced: v.literal(true), lines: linesSchema }),
     v.object({ ...commonEntries, synced: v.literal(false), plainText: plainTextSchema }),
   ]),
-  v.check((result) => textEncoder.encode(JSON.stringify(result)).length <= MAX_LYRICS_SIZE_BYTES),
+  v.check((result) => measureSizeBytes(JSON.stringify(result)) <= MAX_LYRICS_SIZE_BYTES),
 );
 
 function parseRecord(record: unknown): LyricsResult | null {

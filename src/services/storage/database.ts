@@ -1,6 +1,7 @@
+import { measureSizeBytes } from '@/core/measureSizeBytes';
 import { CodedError } from '@/services/CodedError';
 import type { KeyValueStorage } from '@/services/dependencies/keyValueStorage';
-import { measureSizeBytes, parseRow } from './rowEncoding';
+import { parseRow } from './rowEncoding';
 import { FORMAT_VERSION, formatVersionSchema, storageKeys } from './schema';
 
 // SQLite before Android 12 accepts 999 parameters, and AsyncStorage does not split a call.

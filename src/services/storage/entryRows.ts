@@ -1,9 +1,10 @@
 // Conversions between the data model and the rows of the cache database.
 import { hashText } from '@/core/hashText';
 import { getLyricsTexts } from '@/core/lyricsEntry';
+import { measureSizeBytes } from '@/core/measureSizeBytes';
 import type { LyricsContent, LyricsEntry, LyricsSummary } from '@/core/model';
 import type { KeyValueStorage } from '@/services/dependencies/keyValueStorage';
-import { measureSizeBytes, parseRow } from './rowEncoding';
+import { parseRow } from './rowEncoding';
 import {
   lyricsRowSchema,
   storageKeys,

@@ -1,4 +1,5 @@
 import { getLyricsTexts } from '@/core/lyricsEntry';
+import { measureSizeBytes } from '@/core/measureSizeBytes';
 import type { LyricsEntry, Track } from '@/core/model';
 import type { KeyValueStorage } from '@/services/dependencies/keyValueStorage';
 import { createDatabase } from './database';
@@ -11,7 +12,7 @@ import {
 } from './entryRows';
 import { createEntryTable } from './entryTable';
 import { MAX_CACHE_SIZE_BYTES, selectEvictions } from './eviction';
-import { measureSizeBytes, readRow } from './rowEncoding';
+import { readRow } from './rowEncoding';
 import { storageKeys, translationRowSchema, type SummaryRow, type TranslationRow } from './schema';
 import type { LyricsCache } from './storageTypes';
 

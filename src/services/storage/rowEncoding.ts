@@ -1,12 +1,6 @@
 import * as v from 'valibot';
 import type { KeyValueStorage } from '@/services/dependencies/keyValueStorage';
 
-const textEncoder = new TextEncoder();
-
-export function measureSizeBytes(json: string): number {
-  return textEncoder.encode(json).length;
-}
-
 /** Returns undefined when `json` is absent, malformed or does not match `schema`. */
 export function parseRow<Row>(
   schema: v.GenericSchema<Row>,
