@@ -28,6 +28,12 @@ describe('car Bluetooth mode', () => {
     expect(title).toBe('Song');
   });
 
+  it('keeps the artist when the title returns while the artist field still holds it', () => {
+    const first = followSession(null, buildSession(), 0);
+    const second = followSession(first, buildSession({ artist: 'Song - Band' }), 1000);
+    expect(second.track.artist).toBe('Band');
+  });
+
   it('keeps the track across a seek', () => {
     const title = followReadings(
       { positionMs: 90_000 },

@@ -61,15 +61,12 @@ function hasRestarted(previous: FilteredPosition, reading: PlaybackState, now: n
   return wasPastStart && !isPositionContinuing(previous, reading, now);
 }
 
-/** In car Bluetooth mode, a player replaces the title with each lyric line. */
-function isLyricLineTitle(session: MediaSession, track: Track): boolean {
-  const { artist, album, durationMs } = session;
-  // Some players then move the title into the artist field.
-  const hasSameArtist =
-    artist === track.artist || (artist.includes(track.title) && artist.includes(track.artist));
-  return (
-    hasSameArtist && album === track.album && durationMs !== null && durationMs === track.durationMs
+function isSameRelease({ artist, album }: MediaSession, track: Track): boolean {
+  // In car Bluetooth mode, some players move the title into the artist field.
+  const hasBothNames = [track.title, track.artist].every(
+    (name) => name !== '' && artist.includes(name),
   );
+  return album === track.album && (artist === track.artist || hasBothNames);
 }
 
 function continueTrack(
@@ -77,8 +74,9 @@ function continueTrack(
   session: MediaSession,
   now: number,
 ): FollowedTrack | null {
-  if (session.id !== previous.session.id) return null;
   const { track, startedAt, titleChangedAt } = previous;
+  if (session.id !== previous.session.id || !isSameRelease(session, track)) return null;
+
   const hasJustStarted = Math.abs(now - startedAt) < STALE_READING_WINDOW_MS;
   const reading = createPlaybackState(session, track.id);
   const filtered =
@@ -88,17 +86,16 @@ function continueTrack(
   const continued = { ...filtered, track, startedAt };
 
   if (session.title === track.title) {
-    const hasSameDuration = session.durationMs === null || session.durationMs === track.durationMs;
-    if (session.artist !== track.artist || session.album !== track.album || !hasSameDuration) {
-      return null;
-    }
+    if (session.durationMs !== null && session.durationMs !== track.durationMs) return null;
     const isRestart = hasRestarted(previous, filtered.playback, now);
     return isRestart ? { ...continued, startedAt: now } : continued;
   }
 
   // A title that is older than the track's start belongs to the previous track.
-  const isTitleStale = hasJustStarted && startedAt - titleChangedAt >= STALE_READING_WINDOW_MS;
-  if (isTitleStale || !isLyricLineTitle(session, track)) return null;
+  if (hasJustStarted && startedAt - titleChangedAt >= STALE_READING_WINDOW_MS) return null;
+
+  // In car Bluetooth mode, a player replaces the title with each lyric line.
+  if (track.durationMs === null || session.durationMs !== track.durationMs) return null;
   if (previous.hold?.kind === 'seek') return continued;
   // A jump to 0 together with a new title needs no confirmation.
   const playback = session.title === previous.session.title ? filtered.playback : reading;
