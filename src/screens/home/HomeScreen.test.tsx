@@ -18,6 +18,28 @@ function getOverlaySwitch() {
 }
 
 describe('the now-playing card', () => {
+  it('does not follow the song while the Activity is hidden behind the overlay', async () => {
+    const { app, fakes } = await renderHome({ sessions: [buildSession({ positionMs: 12_000 })] });
+    await act(async () => {
+      app.controllers.overlay.showOverlay();
+      fakes.device.setState({ isActivityVisible: false });
+    });
+
+    await advanceTime(10_000);
+
+    expect(screen.getByLabelText('Current line: First line')).toBeOnTheScreen();
+  });
+
+  it('shows the current line when the Activity returns', async () => {
+    const { fakes } = await renderHome({ sessions: [buildSession({ positionMs: 12_000 })] });
+    await act(async () => fakes.device.setState({ isActivityVisible: false }));
+    await advanceTime(10_000);
+
+    await act(async () => fakes.device.setState({ isActivityVisible: true }));
+
+    expect(screen.getByLabelText('Current line: Second line')).toBeOnTheScreen();
+  });
+
   it('invites the user to play music when nothing plays', async () => {
     await renderHome({ sessions: [] });
 

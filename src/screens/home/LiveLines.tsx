@@ -2,15 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SlideUpView } from '@/components/ui/SlideUpView';
 import type { LyricLine } from '@/core/model';
-import { useAppStore } from '@/hooks/useAppStore';
+import { useApp } from '@/hooks/useApp';
+import type { SyncStoreState } from '@/stores/syncStore';
 import { spacing } from '@/theme/tokens';
 import { ExcerptLine } from './ExcerptLine';
+import { useValueWhileVisible } from './useValueWhileVisible';
 
 const INTERLUDE_TEXT = '• • •';
 
+function selectActiveIndex(state: SyncStoreState): number {
+  return state.activeLineIndex;
+}
+
 /** The active line, with one line before it and two after it. */
 export function LiveLines({ lines }: { lines: readonly LyricLine[] }): ReactElement {
-  const activeIndex = useAppStore('sync', (state) => state.activeLineIndex);
+  const activeIndex = useValueWhileVisible(useApp().stores.sync, selectActiveIndex);
   const activeText = lines[activeIndex]?.text;
   return (
     <View

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -7,6 +7,7 @@ import { computePosition } from '@/core/position';
 import { useApp } from '@/hooks/useApp';
 import type { PlaybackStoreState } from '@/stores/playbackStore';
 import { spacing } from '@/theme/tokens';
+import { useValueWhileVisible } from './useValueWhileVisible';
 
 function readPosition({ playback }: PlaybackStoreState): number | null {
   return playback && computePosition(playback, Date.now());
@@ -14,16 +15,7 @@ function readPosition({ playback }: PlaybackStoreState): number | null {
 
 /** Updates with each poll of the player. */
 export function TrackProgress({ durationMs }: { durationMs: number | null }): ReactElement {
-  const { playback } = useApp().stores;
-  const [polledPositionMs, setPolledPositionMs] = useState(() => readPosition(playback.getState()));
-  useEffect(
-    () =>
-      playback.subscribe((state) => {
-        setPolledPositionMs(readPosition(state));
-      }),
-    [playback],
-  );
-
+  const polledPositionMs = useValueWhileVisible(useApp().stores.playback, readPosition);
   const positionMs =
     polledPositionMs === null ? null : Math.min(polledPositionMs, durationMs ?? Infinity);
   return (
