@@ -53,18 +53,21 @@ async function captureScreenshots(browser: Browser, baseURL: string | undefined)
   });
   const viewport = values.viewport ? parseViewport(values.viewport) : PHONE_VIEWPORT;
   const suffix = values.viewport ? `-${values.viewport}` : '';
-  const context = await browser.newContext({ baseURL, viewport, deviceScaleFactor: 2 });
+  const contextOptions = { baseURL, viewport, deviceScaleFactor: 2 };
+  const scenarios = await selectScenarios(await browser.newContext(contextOptions), positionals);
 
-  for (const scenario of await selectScenarios(context, positionals)) {
-    await Promise.all(
-      THEMES.map(async (theme) => {
+  await Promise.all(
+    THEMES.map(async (theme) => {
+      // Pages of one context share a window, and capturing two of them at once corrupts a picture.
+      const context = await browser.newContext(contextOptions);
+      for (const scenario of scenarios) {
         const path = `${OUTPUT_DIRECTORY}/${scenario}-${theme}${suffix}.png`;
         const problems = await captureScenario(context, { scenario, theme }, path);
         console.log([path, ...new Set(problems)].join('\n  problem: '));
         if (problems.length > 0) process.exitCode = 1;
-      }),
-    );
-  }
+      }
+    }),
+  );
 }
 
 async function main(): Promise<void> {
