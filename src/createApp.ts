@@ -76,7 +76,13 @@ export function createApp(dependencies: Dependencies): CuelineApp {
     offset: createOffsetController({ stores, preferences, toast }),
     lookup: createLookupController({ stores, cache, lyricsClient, writeEntry, toast }),
     sync: createSyncController({ stores, playback, toast }),
-    manualMatch: createManualMatchController({ stores, lyricsClient, filePicker, writeEntry }),
+    manualMatch: createManualMatchController({
+      stores,
+      lyricsClient,
+      filePicker,
+      writeEntry,
+      toast,
+    }),
     lyricsSource: createLyricsSourceController({
       stores,
       lyricsClient,

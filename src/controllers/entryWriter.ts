@@ -5,8 +5,11 @@ import { selectEntry } from '@/stores/lyricsStore';
 import { selectTrack } from '@/stores/playbackStore';
 import type { ToastController } from './controllerTypes';
 
-/** Shows `entry` if `track` is the current track, and caches it. A failed write shows a toast. */
-export type WriteEntry = (track: Track, entry: LyricsEntry) => Promise<void>;
+/**
+ * Shows `entry` if `track` is the current track, and caches it. A failed write shows a toast and
+ * returns false.
+ */
+export type WriteEntry = (track: Track, entry: LyricsEntry) => Promise<boolean>;
 
 export function createEntryWriter(
   stores: Stores,
@@ -24,8 +27,10 @@ export function createEntryWriter(
       const storedEntry = await cache.writeEntry(track, entry);
       const isStillShown = selectEntry(stores.lyrics.getState()) === entry;
       if (isStillShown && storedEntry.id !== entry.id) showEntry(storedEntry);
+      return true;
     } catch {
       toast.showToast("Couldn't save these lyrics on your phone.");
+      return false;
     }
   };
 }

@@ -91,3 +91,19 @@ describe('importLyricsFile', () => {
     expect(filePicker.pickCount).toBe(1);
   });
 });
+
+it.each([
+  [false, 'Lyrics saved'],
+  [true, "Couldn't save these lyrics on your phone."],
+])(
+  'replaces an earlier toast with the outcome when isWriteFailing is %s',
+  async (isWriteFailing, expectedText) => {
+    const { app, fakes } = await startTestApp();
+    app.controllers.toast.showToast('An earlier message');
+    fakes.cacheStorage.isWriteFailing = isWriteFailing;
+
+    await app.controllers.manualMatch.chooseResult(buildTrack(), buildResult());
+
+    expect(app.stores.toast.getState().toast.text).toBe(expectedText);
+  },
+);

@@ -15,7 +15,7 @@ import type { LyricsClient } from '@/services/lyrics/lyricsClientTypes';
 import type { Stores } from '@/stores/createStores';
 import { selectTrack } from '@/stores/playbackStore';
 import { findRequestBlocker } from '@/stores/requestBlocker';
-import type { FileImportOutcome, ManualMatchController } from './controllerTypes';
+import type { FileImportOutcome, ManualMatchController, ToastController } from './controllerTypes';
 import type { WriteEntry } from './entryWriter';
 
 type ImportProblem = LyricsFileProblem | 'unreadable' | 'no-picker';
@@ -44,6 +44,7 @@ interface Options {
   lyricsClient: LyricsClient;
   filePicker: FilePicker;
   writeEntry: WriteEntry;
+  toast: ToastController;
 }
 
 export function createManualMatchController({
@@ -51,8 +52,9 @@ export function createManualMatchController({
   lyricsClient,
   filePicker,
   writeEntry,
+  toast,
 }: Options): ManualMatchController {
-  function saveMatch(
+  async function saveMatch(
     searchedTrack: Track,
     content: LyricsContent,
     origin: LyricsOrigin,
@@ -62,7 +64,8 @@ export function createManualMatchController({
     const track =
       currentTrack && isSameRecording(searchedTrack, currentTrack) ? currentTrack : searchedTrack;
     const fields = { trackId: track.id, content, origin, manualMatch: true, now: Date.now() };
-    return writeEntry(track, createLyricsEntry(fields));
+    const isStored = await writeEntry(track, createLyricsEntry(fields));
+    if (isStored) toast.showToast('Lyrics saved', 'app');
   }
 
   async function pickFile(): Promise<TextFile | null> {

@@ -14,7 +14,7 @@ interface MatchActions {
 
 /** The two ways to store a match for `track`. Both leave the screen when they succeed. */
 export function useMatchActions(track: Track, shouldPickFile: boolean): MatchActions {
-  const { stores, controllers } = useApp();
+  const { controllers } = useApp();
   const navigation = useNavigation();
   const isActivityVisible = useAppStore('device', (device) => device.isActivityVisible);
   const [fileError, setFileError] = useState<string | null>(null);
@@ -22,10 +22,8 @@ export function useMatchActions(track: Track, shouldPickFile: boolean): MatchAct
   const isPickPending = useRef(shouldPickFile);
 
   const leaveScreen = useCallback(() => {
-    // A failed write has its own toast, which must stay.
-    if (stores.toast.getState().toast === null) controllers.toast.showToast('Lyrics saved');
     if (navigation.isFocused()) navigation.goBack();
-  }, [controllers, navigation, stores]);
+  }, [navigation]);
 
   const chooseResult = useCallback(
     (result: LyricsResult) => {
