@@ -30,7 +30,7 @@ export function SegmentedRow<Value extends string>({
   return (
     <View style={styles.row}>
       <AppText variant="bodyStrong">{title}</AppText>
-      <View role="radiogroup" aria-label={title} style={styles.control}>
+      <View collapsable={false} role="radiogroup" aria-label={title} style={styles.control}>
         <View style={[styles.track, { backgroundColor: colors.surfaceVariant }]} />
         {segments.map(({ icon: Icon, ...segment }) => {
           const isSelected = segment.value === value;

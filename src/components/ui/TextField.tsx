@@ -69,7 +69,7 @@ export function TextField({
       {error !== null && (
         <AppText
           role="alert"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="detail"
           color="error"
           style={styles.error}

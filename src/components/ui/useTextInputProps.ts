@@ -20,5 +20,5 @@ export function useTextInputProps(): TextInputProps {
 }
 
 const styles = StyleSheet.create({
-  input: { padding: 0, fontSize: typography.body.fontSize, outlineStyle: 'solid', outlineWidth: 0 },
+  input: { padding: 0, fontSize: typography.body.fontSize },
 });

@@ -59,7 +59,7 @@ export function LyricsSourceSection({ onFocus }: { onFocus: () => void }): React
           onSubmitEditing={address.trim() === '' ? saveAddress : saveAndTestAddress}
         />
         <View style={styles.status}>
-          <View aria-live="polite">
+          <View collapsable={false} aria-live="polite">
             <Badge {...getStatusBadge(check, address, isUnsaved)} />
           </View>
           <Button
