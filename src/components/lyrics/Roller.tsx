@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -32,6 +32,12 @@ function useBrowsedIndex(position: SharedValue<number>, isBrowsing: boolean): nu
   return isBrowsing ? browsedIndex : null;
 }
 
+/** Returns the middle of the mounted rows. It can lag by a row, so mounting delays no highlight. */
+function useMountedIndex(shownIndex: number): number {
+  const deferredIndex = useDeferredValue(shownIndex);
+  return Math.abs(shownIndex - deferredIndex) <= 1 ? deferredIndex : shownIndex;
+}
+
 /** The focused roller: the active row large and centred, with two rows on each side. */
 export function Roller(props: SyncedLyricsProps): ReactElement {
   const { rows, activeLineIndex, hasBacking, onSeek } = props;
@@ -49,8 +55,9 @@ export function Roller(props: SyncedLyricsProps): ReactElement {
 
   const shownIndex = clampNumber(browsedIndex ?? centerIndex, 0, rows.length - 1);
   const shownRow = rows[shownIndex];
-  const firstIndex = Math.max(0, shownIndex - MOUNTED_ROW_RADIUS);
-  const mountedRows = rows.slice(firstIndex, shownIndex + MOUNTED_ROW_RADIUS + 1);
+  const mountedIndex = useMountedIndex(shownIndex);
+  const firstIndex = Math.max(0, mountedIndex - MOUNTED_ROW_RADIUS);
+  const mountedRows = rows.slice(firstIndex, mountedIndex + MOUNTED_ROW_RADIUS + 1);
 
   const rowStack = (
     <Animated.View style={[styles.rowStack, fadeStyle]}>

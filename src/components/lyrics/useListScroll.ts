@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { NativeScrollEvent, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { computeRowCenter, findBlockAtOffset, type ListHeights } from '@/core/listGeometry';
@@ -42,7 +42,7 @@ export function useListScroll(
     [scrollViewRef],
   );
 
-  useLayoutEffect(() => {
+  useEffect(() => {
     followedIndex.current = targetIndex;
     scrollToCenter(!isMotionReduced);
   }, [targetIndex, isMotionReduced, scrollToCenter]);

@@ -7,7 +7,14 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-const FOLLOW_SPRING = { mass: 0.9, stiffness: 170, damping: 29, overshootClamping: true };
+const FOLLOW_SPRING = {
+  mass: 0.9,
+  stiffness: 170,
+  damping: 29,
+  overshootClamping: true,
+  // Ends the spring about 0.1 dp from rest, where further frames would show no change.
+  energyThreshold: 4e-6,
+};
 const MAX_SPRING_ROW_COUNT = 3;
 /** A fade from 0 on every line would flicker. */
 const REDUCED_MOTION_START_OPACITY = 0.45;
