@@ -90,7 +90,8 @@ function computeRestingOffset(layout: RollerLayout, rowIndex: number, centerInde
   const direction = Math.sign(rowIndex - centerIndex);
   const gap = computeRowGap(layout, centerIndex);
   let offset = 0;
-  for (let index = centerIndex; index !== rowIndex; index += direction) {
+  for (let step = 0; step < Math.abs(rowIndex - centerIndex); step++) {
+    const index = centerIndex + step * direction;
     const innerHeight = computeScaledHeight(layout, index, centerIndex);
     const outerHeight = computeScaledHeight(layout, index + direction, centerIndex);
     offset += direction * ((innerHeight + outerHeight) / 2 + gap);

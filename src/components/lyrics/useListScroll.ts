@@ -80,12 +80,12 @@ export function useListScroll(
     layoutMeasurement,
   }: NativeScrollEvent): number | null {
     const { target, min, max, heightSum } = scroll.current;
-    const isRequested = y >= min - OFFSET_TOLERANCE && y <= max + OFFSET_TOLERANCE;
-    // A change of either height can clamp the offset.
     scroll.current.heightSum = contentSize.height + layoutMeasurement.height;
-    const isRelayout = scroll.current.heightSum !== heightSum;
+    // A change of either height can move the offset by as much.
+    const tolerance = OFFSET_TOLERANCE + Math.abs(scroll.current.heightSum - heightSum);
+    const isManual = y < min - tolerance || y > max + tolerance;
 
-    if (followedIndex.current === null || !(isRequested || isRelayout)) {
+    if (followedIndex.current === null || isManual) {
       Object.assign(scroll.current, { target: y, min: y, max: y });
       return findBlockAtOffset(heights.current, y);
     }
