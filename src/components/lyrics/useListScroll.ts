@@ -81,8 +81,9 @@ export function useListScroll(
   }: NativeScrollEvent): number | null {
     const { target, min, max, heightSum } = scroll.current;
     scroll.current.heightSum = contentSize.height + layoutMeasurement.height;
-    // A change of either height can move the offset by as much.
-    const tolerance = OFFSET_TOLERANCE + Math.abs(scroll.current.heightSum - heightSum);
+    // A relayout moves the offset too, and heights that grow and shrink can cancel in the sum.
+    const heightChange = Math.abs(scroll.current.heightSum - heightSum);
+    const tolerance = heightChange > 0 ? heightChange + layoutMeasurement.height : OFFSET_TOLERANCE;
     const isManual = y < min - tolerance || y > max + tolerance;
 
     if (followedIndex.current === null || isManual) {
