@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -20,22 +20,16 @@ const MOUNTED_ROW_RADIUS = 5;
 /** Leaves room for the BrowseMarker beside the widest row. */
 const BROWSING_ZOOM = 0.76;
 
-/** Returns the row nearest to `position` while `isBrowsing`, else null. */
-function useBrowsedIndex(position: SharedValue<number>, isBrowsing: boolean): number | null {
-  const [browsedIndex, setBrowsedIndex] = useState<number | null>(null);
+/** Returns the row nearest to `position`. It renders once for each row, not for each frame. */
+function useNearestIndex(position: SharedValue<number>, initialIndex: number): number {
+  const [nearestIndex, setNearestIndex] = useState(initialIndex);
   useAnimatedReaction(
-    () => (isBrowsing ? Math.round(position.get()) : null),
+    () => Math.round(position.get()),
     (index, previousIndex) => {
-      if (index !== previousIndex) scheduleOnRN(setBrowsedIndex, index);
+      if (index !== previousIndex) scheduleOnRN(setNearestIndex, index);
     },
   );
-  return isBrowsing ? browsedIndex : null;
-}
-
-/** Returns the middle of the mounted rows. It can lag by a row, so mounting delays no highlight. */
-function useMountedIndex(shownIndex: number): number {
-  const deferredIndex = useDeferredValue(shownIndex);
-  return Math.abs(shownIndex - deferredIndex) <= 1 ? deferredIndex : shownIndex;
+  return nearestIndex;
 }
 
 /** The focused roller: the active row large and centred, with two rows on each side. */
@@ -47,15 +41,16 @@ export function Roller(props: SyncedLyricsProps): ReactElement {
   const { isBrowsing, holdBrowsing, releaseBrowsing, seekAndFollow } = useRollerBrowsing(onSeek);
   const { fadeStyle, restartFade } = useFadeIn(rows);
   const position = useRollerPosition(isBrowsing ? null : centerIndex, restartFade);
-  const browsedIndex = useBrowsedIndex(position, isBrowsing);
+  const nearestIndex = useNearestIndex(position, centerIndex);
   const { layout, measureViewport, measureRow } = useRollerLayout(
     computeLineHeight('', fontSize),
     isBrowsing ? BROWSING_ZOOM : 1,
   );
 
-  const shownIndex = clampNumber(browsedIndex ?? centerIndex, 0, rows.length - 1);
+  const shownIndex = clampNumber(isBrowsing ? nearestIndex : centerIndex, 0, rows.length - 1);
   const shownRow = rows[shownIndex];
-  const mountedIndex = useMountedIndex(shownIndex);
+  // After a step of one row, the next row mounts midway through the motion, not with the highlight.
+  const mountedIndex = Math.abs(shownIndex - nearestIndex) <= 1 ? nearestIndex : shownIndex;
   const firstIndex = Math.max(0, mountedIndex - MOUNTED_ROW_RADIUS);
   const mountedRows = rows.slice(firstIndex, mountedIndex + MOUNTED_ROW_RADIUS + 1);
 
