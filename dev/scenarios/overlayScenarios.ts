@@ -67,7 +67,7 @@ export const scenarios: Scenarios = {
   'roller-over-white': showRoller({ foreground: 'white' }, { transparency: 90 }),
   'roller-over-black': showRoller({ foreground: 'black' }, { transparency: 90 }),
   'roller-browsing': showRoller({
-    run: ({ ui }) => ui.drag('Paper lanterns on the river', { y: -120, shouldRelease: false }),
+    run: ({ ui }) => ui.drag('Little lights go drifting by', { y: -120, shouldRelease: false }),
   }),
 
   list: showList(),
@@ -90,7 +90,7 @@ export const scenarios: Scenarios = {
   'overlay-offset-smallest': showRoller({ run: adjustOffset }, SMALLEST_WINDOW),
   'overlay-cannot-seek': showList({
     session: { canSeek: false },
-    run: ({ ui }) => ui.press('Carry all we never said'),
+    run: ({ ui }) => ui.press('Every word we do not need'),
   }),
   'overlay-minimized': showList({ overlay: 'minimized' }),
   'overlay-locked': showRoller({ overlay: 'locked' }),

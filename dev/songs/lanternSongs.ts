@@ -2,22 +2,22 @@
 import { createLines, type Song } from './song';
 
 const CHORUS = `
-  We left the city sleeping | Dejamos la ciudad dormida
-  With the windows open wide | Con las ventanas abiertas
-  Paper lanterns on the river | Faroles sobre el río
-  Carry all we never said | Se llevan lo que callamos
-  And the night keeps time | Y la noche marca el compás
-  So hum it, soft and slow | Tararéala despacio
-  Till the morning finds us | Hasta que nos halle el alba
+  We slipped out after dark | Salimos a la noche oscura
+  Let the current take the lead | Deja que mande el agua
+  Little lights go drifting by | Pasan las lucecitas
+  Every word we do not need | Las palabras que nos sobran
+  Climbs into the sky | Suben hacia el cielo
+  So watch them, row on row | Míralas, fila tras fila
+  Till the harbour hides them | Hasta que el puerto las tape
   Wherever the waters go | Donde el agua quiera ir
 `;
 
-// The first chorus reaches "Paper lanterns on the river" at 1:30.
+// The first chorus reaches "Little lights go drifting by" at 1:30.
 const LINES = createLines(
   14_000,
   4000,
   `
-  We left the city sleeping | Dejamos la ciudad dormida
+  We slipped out after dark | Salimos a la noche oscura
   With the porch light burning low | Con la luz del portal encendida
   Your coat across my shoulders | Tu abrigo sobre mis hombros
   And a map we didn't know | Y un mapa por descifrar
@@ -44,7 +44,7 @@ const LINES = createLines(
   Two small fires in the distance | Dos fuegos en la distancia
   Leaning out toward the bay | Camino de la bahía
   ${CHORUS}
-  Paper lanterns on the river | Faroles sobre el río
+  Little lights go drifting by | Pasan las lucecitas
   Going home, going home | Vuelven a casa, vuelven ya
 `,
 );

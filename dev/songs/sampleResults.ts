@@ -20,7 +20,7 @@ const otherRecordings: Song[] = [
       0,
       4000,
       `
-      Fold the corners, light the wick
+      Strike a match and shield the flame
       Mind the wind, the night is quick
       Up above the orchard wall
       Nothing there is ours at all

@@ -46,13 +46,13 @@ test.describe('paused in the chorus', () => {
   test.beforeEach(async ({ page, overlay }) => {
     await openScenario(page, 'list');
     await pauseAt(page, 90_500);
-    await expect(getActiveRow(overlay)).toHaveText('Paper lanterns on the river');
+    await expect(getActiveRow(overlay)).toHaveText('Little lights go drifting by');
     await expectCentered(overlay);
   });
 
   test('seeks to a tapped line and centres it', async ({ overlay }) => {
-    await overlay.getByRole('button', { name: 'And the night keeps time' }).first().click();
-    await expect(getActiveRow(overlay)).toHaveText('And the night keeps time');
+    await overlay.getByRole('button', { name: 'Climbs into the sky' }).first().click();
+    await expect(getActiveRow(overlay)).toHaveText('Climbs into the sky');
     await expectCentered(overlay);
   });
 

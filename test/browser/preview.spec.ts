@@ -20,7 +20,7 @@ async function openOverlayOverPlayer(page: Page) {
   await page.getByRole('button', { name: 'Pause' }).click();
   await seekPlayer(page, 91_000);
   await expect(getActiveLine(page.getByTestId('overlay'))).toHaveText(
-    'Paper lanterns on the river',
+    'Little lights go drifting by',
   );
 }
 
@@ -49,7 +49,7 @@ test('opens on Home with a song playing and no overlay', async ({ page, activity
 test('the overlay advances with the demo player', async ({ page, overlay }) => {
   await openOverlayOverPlayer(page);
   await seekPlayer(page, 181_000);
-  await expect(getActiveLine(overlay)).toHaveText('Paper lanterns on the river');
+  await expect(getActiveLine(overlay)).toHaveText('Little lights go drifting by');
 
   await page.getByRole('button', { name: 'Play', exact: true }).click();
 
@@ -68,10 +68,10 @@ test('the overlay follows a song change', async ({ page, overlay }) => {
 test('a tap on a line seeks the demo player', async ({ page, overlay }) => {
   await openOverlayOverPlayer(page);
 
-  await overlay.getByText('And the night keeps time').first().click();
+  await overlay.getByText('Climbs into the sky').first().click();
 
   await expect(page.getByRole('slider', { name: 'Player position' })).toHaveValue('98000');
-  await expect(getActiveLine(overlay)).toHaveText('And the night keeps time');
+  await expect(getActiveLine(overlay)).toHaveText('Climbs into the sky');
 });
 
 test('an offset moves the highlight', async ({ page, overlay }) => {
@@ -81,7 +81,7 @@ test('an offset moves the highlight', async ({ page, overlay }) => {
   await overlay.getByRole('button', { name: 'Timing' }).click();
   await overlay.getByRole('button', { name: '+500 ms' }).click();
 
-  await expect(getActiveLine(overlay)).toHaveText('Carry all we never said');
+  await expect(getActiveLine(overlay)).toHaveText('Every word we do not need');
 });
 
 test('a reload keeps the offset', async ({ page, overlay }) => {

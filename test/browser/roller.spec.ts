@@ -27,13 +27,13 @@ test.describe('paused in the chorus', () => {
   test.beforeEach(async ({ page, overlay }) => {
     await openScenario(page, 'roller');
     await pauseAt(page, CHORUS_POSITION_MS);
-    await expect(getActiveRow(overlay)).toHaveText('Paper lanterns on the river');
+    await expect(getActiveRow(overlay)).toHaveText('Little lights go drifting by');
     await expectCentered(overlay);
   });
 
   test('seeks to a tapped line and centres it', async ({ overlay }) => {
-    await overlay.getByRole('button', { name: 'And the night keeps time' }).click();
-    await expect(getActiveRow(overlay)).toHaveText('And the night keeps time');
+    await overlay.getByRole('button', { name: 'Climbs into the sky' }).click();
+    await expect(getActiveRow(overlay)).toHaveText('Climbs into the sky');
     await expectCentered(overlay);
   });
 

@@ -33,7 +33,7 @@ describe('storage format 1', () => {
   it('opens a synced entry', async () => {
     expect(await openFixture().cache.readEntry(SYNCED_ID)).toMatchObject({
       lines: [
-        { index: 0, timeMs: 12_500, text: 'We left the city sleeping' },
+        { index: 0, timeMs: 12_500, text: 'We slipped out after dark' },
         { index: 1, timeMs: 16_000, text: '' },
       ],
       language: 'en',
@@ -53,7 +53,7 @@ describe('storage format 1', () => {
 
     const translation = await cache.readTranslation((await cache.readEntry(SYNCED_ID))!, 'es');
 
-    expect(translation?.lines).toEqual(['Dejamos la ciudad dormida', '']);
+    expect(translation?.lines).toEqual(['Salimos a la noche oscura', '']);
   });
 
   it('opens the settings', async () => {
