@@ -6,6 +6,7 @@ import {
   NO_ACTIVE_LINE,
 } from '@/core/position';
 import type { Stores } from '@/stores/createStores';
+import { getTotalOffsetMs } from '@/stores/getTotalOffsetMs';
 import { selectEntry } from '@/stores/lyricsStore';
 import { selectTrack } from '@/stores/playbackStore';
 import { subscribeToValue } from '@/stores/subscribeToValue';
@@ -33,13 +34,9 @@ export function createSyncController({ stores, playback, toast }: Options): Sync
     return selectEntry(stores.lyrics.getState())?.lines ?? NO_LINES;
   }
 
-  function getOffsetMs(): number {
-    return stores.settings.getState().globalOffsetMs + stores.sync.getState().trackOffsetMs;
-  }
-
   function computeEffectivePosition(state: PlaybackState | null, now: number): number | null {
     const positionMs = state && computePosition(state, now);
-    return positionMs === null ? null : positionMs + getOffsetMs();
+    return positionMs === null ? null : positionMs + getTotalOffsetMs(stores);
   }
 
   /** `minLineIndex` keeps the highlight from moving back. */
@@ -84,7 +81,7 @@ export function createSyncController({ stores, playback, toast }: Options): Sync
     updateActiveLine(isJitter ? stores.sync.getState().activeLineIndex : NO_ACTIVE_LINE);
   });
   subscribeToValue([stores.lyrics], getLines, resetActiveLine);
-  subscribeToValue([stores.settings, stores.sync], getOffsetMs, resetActiveLine);
+  subscribeToValue([stores.settings, stores.sync], () => getTotalOffsetMs(stores), resetActiveLine);
   subscribeToVisibility(stores, resetActiveLine);
 
   function seekToLine(lineIndex: number): void {
@@ -96,7 +93,7 @@ export function createSyncController({ stores, playback, toast }: Options): Sync
       toast.showToast('This player does not support seeking', 'overlay');
       return;
     }
-    const targetMs = computeSeekTarget(line.timeMs, getOffsetMs(), track.durationMs);
+    const targetMs = computeSeekTarget(line.timeMs, getTotalOffsetMs(stores), track.durationMs);
     playback.seekToPosition(targetMs).catch(() => {
       toast.showToast("The player didn't respond", 'overlay');
     });

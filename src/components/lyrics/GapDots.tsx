@@ -14,6 +14,7 @@ import type { GapRow } from '@/core/lyricRows';
 import { computePosition } from '@/core/position';
 import { computeLineHeight } from '@/core/textScript';
 import { useApp } from '@/hooks/useApp';
+import { getTotalOffsetMs } from '@/stores/getTotalOffsetMs';
 import { useTheme } from '@/theme/useTheme';
 
 const DOT_INDEXES = [0, 1, 2];
@@ -33,8 +34,7 @@ function useGapProgress({ timeMs, endTimeMs }: GapRow, isActive: boolean): Share
     function restartAnimation(): void {
       const { playback } = stores.playback.getState();
       if (playback === null) return;
-      const offsetMs =
-        stores.settings.getState().globalOffsetMs + stores.sync.getState().trackOffsetMs;
+      const offsetMs = getTotalOffsetMs(stores);
       const effectivePositionMs = (computePosition(playback, Date.now()) ?? 0) + offsetMs;
       const positionMs = clampNumber(effectivePositionMs, timeMs, endTimeMs);
       progress.set((positionMs - timeMs) / (endTimeMs - timeMs));
