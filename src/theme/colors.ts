@@ -2,6 +2,8 @@ const darkColors = {
   background: '#0F0D0B',
   surface: '#1A1714',
   surfaceVariant: '#26211C',
+  /** Translucent, so that a control shows on a cover or on the overlay's panel too. */
+  controlFill: '#B5AB9D1F',
   border: '#2F2923',
   textPrimary: '#F7F3EC',
   textSecondary: '#B5AB9D',
@@ -23,6 +25,7 @@ const lightColors: Colors = {
   background: '#F6F3EE',
   surface: '#FFFFFF',
   surfaceVariant: '#EEE9E0',
+  controlFill: '#8A734D29',
   border: '#E5DED2',
   textPrimary: '#1C1813',
   textSecondary: '#665D51',

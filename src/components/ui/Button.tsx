@@ -10,7 +10,7 @@ type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text' | 'destruc
 
 const VARIANT_COLORS: Record<ButtonVariant, { fill: ColorName | null; content: ColorName }> = {
   primary: { fill: 'accent', content: 'onAccent' },
-  secondary: { fill: 'surfaceVariant', content: 'textPrimary' },
+  secondary: { fill: 'controlFill', content: 'textPrimary' },
   destructive: { fill: 'errorContainer', content: 'error' },
   text: { fill: null, content: 'accentText' },
   destructiveText: { fill: null, content: 'error' },
