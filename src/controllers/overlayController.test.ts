@@ -69,7 +69,7 @@ describe('lock', () => {
     const { app, fakes } = await startLocked();
     expect([isLocked(fakes), app.stores.toast.getState().toast.text]).toEqual([
       true,
-      'Locked. To unlock, open Cueline or use its notification.',
+      'Locked. Unlock it in Cueline or from its notification.',
     ]);
   });
 

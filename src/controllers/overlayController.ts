@@ -102,7 +102,7 @@ export function createOverlayController(options: Options): OverlayController {
     },
     lockOverlay: () => {
       setVisibleState('locked');
-      toast.showToast('Locked. To unlock, open Cueline or use its notification.', 'overlay');
+      toast.showToast('Locked. Unlock it in Cueline or from its notification.', 'overlay');
     },
   };
 }

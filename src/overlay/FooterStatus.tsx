@@ -53,7 +53,7 @@ export function FooterStatus({ content }: { content: OverlayContent }): ReactEle
       <AppText
         variant="caption"
         color="textSecondary"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         numberOfLines={2}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.text}

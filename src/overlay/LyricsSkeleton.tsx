@@ -7,6 +7,7 @@ import { spacing } from '@/theme/tokens';
 export function LyricsSkeleton({ isCentered }: { isCentered: boolean }): ReactElement {
   return (
     <View
+      accessible
       role="progressbar"
       aria-label="Searching for lyrics"
       style={[styles.skeleton, isCentered && styles.centered]}

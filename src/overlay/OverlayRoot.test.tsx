@@ -73,7 +73,7 @@ describe('the lock', () => {
   it('says how to unlock', async () => {
     await renderOverlay();
     await pressOverlayButton('Lock');
-    expect(screen.getByRole('alert')).toHaveTextContent(/To unlock/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Unlock it in Cueline/);
   });
 });
 
