@@ -13,6 +13,11 @@ body * {
   scrollbar-width: none;
 }
 
+/* Imitates textBreakStrategy="balanced", which the roller sets on its centred text. */
+[data-testid='lyrics-viewport'] [dir][style*='text-align: center'] {
+  text-wrap: balance;
+}
+
 input:is([type='text'], [type='url'], [type='search'], :not([type])) {
   outline: none;
 }
