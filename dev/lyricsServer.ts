@@ -9,7 +9,7 @@ const HOST = '127.0.0.1';
 
 type RequestHandler = (request: IncomingMessage, response: ServerResponse) => void;
 
-export interface LyricsServer {
+interface LyricsServer {
   baseUrl: string;
   /** Each element handles one request, in order, instead of the API. */
   nextHandlers: RequestHandler[];

@@ -4,7 +4,7 @@ import type { Preferences, StoredEntitlement } from '@/services/storage/storageT
 const PURCHASE_TOKEN_KEY = 'purchaseToken';
 
 /** The persisted entitlement. The token goes to secure storage only. No function rejects. */
-export interface EntitlementRecord {
+interface EntitlementRecord {
   loadRecord: () => Promise<StoredEntitlement>;
   hasOpenedPremium: () => boolean;
   markPremiumOpened: () => void;

@@ -8,7 +8,7 @@ import { selectModelStatus, type ModelStatus } from '@/stores/translationStore';
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 /** Owns `modelStatuses`. A requested model downloads as soon as the network and settings allow. */
-export interface ModelDownloads {
+interface ModelDownloads {
   /** Gives every language a status. Never rejects. */
   loadStatuses: () => Promise<void>;
   /** Requests a model until it is downloaded, and retries it if it has failed. */

@@ -28,7 +28,7 @@ interface RequestJob {
   isUserRequested: boolean;
 }
 
-export interface RequestScheduler {
+interface RequestScheduler {
   scheduleRequest: (track: Track) => void;
   /** A response that arrives later is discarded. */
   cancelRequest: () => void;

@@ -1,5 +1,5 @@
 /** A single timeout: `start` replaces the pending one. */
-export interface Timer {
+interface Timer {
   start: (delayMs: number, callback: () => void) => void;
   cancel: () => void;
 }

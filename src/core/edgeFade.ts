@@ -1,6 +1,6 @@
 const STEP_COUNT = 8;
 
-export interface FadeStop {
+interface FadeStop {
   /** 0 at the clip edge of the lyrics, 1 where the fade ends. */
   progress: number;
   scrimAlpha: number;

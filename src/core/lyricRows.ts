@@ -24,7 +24,7 @@ export interface GapRow extends RowBase {
 
 export type LyricRow = TextRow | GapRow;
 
-export interface RowFocus {
+interface RowFocus {
   /** The row to centre. During a gap that has no row, it is the next row. */
   centerIndex: number;
   isCenterActive: boolean;

@@ -1,6 +1,6 @@
 export type AddressProblem = 'cleartext' | 'unsupported-scheme' | 'extra-parts' | 'malformed';
 
-export type NormalizedAddress =
+type NormalizedAddress =
   { status: 'valid'; baseUrl: string } | { status: 'invalid'; problem: AddressProblem };
 
 const MAX_PORT = 65535;

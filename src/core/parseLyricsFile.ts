@@ -4,7 +4,7 @@ import { countUntimedLines, parseLrc, removeLrcTags } from './parseLrc';
 
 export type LyricsFileProblem = 'empty' | 'not-text' | 'not-utf-8' | 'too-large' | 'too-many-lines';
 
-export type ParsedLyricsFile =
+type ParsedLyricsFile =
   { status: 'valid'; content: LyricsContent } | { status: 'invalid'; problem: LyricsFileProblem };
 
 // eslint-disable-next-line no-control-regex -- Matches the control characters that are not whitespace.

@@ -25,7 +25,7 @@ export interface RollerLayout {
   zoom: number;
 }
 
-export interface RowPlacement {
+interface RowPlacement {
   /** From the centre of the viewport to the centre of the row. */
   offset: number;
   scale: number;

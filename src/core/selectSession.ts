@@ -1,6 +1,6 @@
 import type { MediaSession } from './model';
 
-export interface SessionSelection {
+interface SessionSelection {
   selectedId: string | null;
   /** Most recently started first. */
   playingIds: string[];

@@ -2,7 +2,7 @@ import { useColorScheme } from 'react-native';
 import { useAppStore } from '@/hooks/useAppStore';
 import { colorsByScheme, type Colors } from './colors';
 
-export interface Theme {
+interface Theme {
   colors: Colors;
   isDark: boolean;
 }

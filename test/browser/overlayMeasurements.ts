@@ -5,7 +5,7 @@ export function getActiveRow(overlay: Locator): Locator {
   return overlay.getByTestId('lyric-line').and(overlay.locator('[aria-selected=true]'));
 }
 
-export async function measureCenter(locator: Locator) {
+async function measureCenter(locator: Locator) {
   const { x, y, width, height } = await locator.evaluate((element) =>
     element.getBoundingClientRect().toJSON(),
   );

@@ -2,7 +2,7 @@ import Fuse from 'fuse.js';
 import { LANGUAGES, type Language } from '@/core/languages';
 import type { TranslationStoreState } from '@/stores/translationStore';
 
-export interface LanguageSection {
+interface LanguageSection {
   title: string;
   data: Language[];
 }

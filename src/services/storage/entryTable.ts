@@ -5,7 +5,7 @@ import { storageKeys, SUMMARY_KEY_PREFIX, type SummaryRow } from './schema';
 import { createSummaryIndex, type SummaryIndex } from './summaryIndex';
 
 /** Changes rows and the summary index together. A function with `rows` runs inside a task. */
-export interface EntryTable {
+interface EntryTable {
   /** Complete once `loadIndex` has resolved. */
   index: Pick<SummaryIndex, 'getSortedSummaries' | 'getTotalSizeBytes'>;
   loadIndex: () => Promise<void>;
