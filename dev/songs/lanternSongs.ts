@@ -8,7 +8,7 @@ const CHORUS = `
   Every word we do not need | Las palabras que nos sobran
   Climbs into the sky | Suben hacia el cielo
   So watch them, row on row | Míralas, fila tras fila
-  Till the harbour hides them | Hasta que el puerto las tape
+  Till the harbour takes them | Hasta que el puerto las lleve
   Wherever the waters go | Donde el agua quiera ir
 `;
 
