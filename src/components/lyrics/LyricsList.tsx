@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -38,6 +38,10 @@ export function LyricsList(props: SyncedLyricsProps): ReactElement {
   const isDragging = useRef(false);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [browsedBlockIndex, setBrowsedBlockIndex] = useState<number | null>(null);
+
+  // After a step of one row, the next row mounts in a later render than the highlight.
+  const deferredIndex = useDeferredValue(centerIndex);
+  const mountedIndex = Math.abs(centerIndex - deferredIndex) <= 1 ? deferredIndex : centerIndex;
 
   const { fadeStyle } = useFadeIn(rows);
   const { isBrowsing, holdBrowsing, releaseBrowsing, seekAndFollow } = useBrowsing(onSeek);
@@ -88,7 +92,7 @@ export function LyricsList(props: SyncedLyricsProps): ReactElement {
             blockIndex={blockIndex}
             mountedRowCount={countMountedRows(
               blockIndex,
-              centerIndex,
+              mountedIndex,
               isBrowsing ? browsedBlockIndex : null,
             )}
             activeLineIndex={clampToBlock(rows, blockIndex, activeLineIndex)}
