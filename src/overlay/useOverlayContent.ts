@@ -2,6 +2,7 @@ import type { LyricsEntry } from '@/core/model';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLyricsNotice, type LyricsNotice } from '@/hooks/useLyricsNotice';
 import { selectEntry } from '@/stores/lyricsStore';
+import { selectIsPositionUnknown } from '@/stores/playbackStore';
 
 export type OverlayContent =
   | { kind: 'notice'; notice: LyricsNotice }
@@ -13,7 +14,7 @@ export type OverlayContent =
 export function useOverlayContent(): OverlayContent {
   const notice = useLyricsNotice();
   const entry = useAppStore('lyrics', selectEntry);
-  const isPositionUnknown = useAppStore('playback', (state) => state.playback?.positionMs === null);
+  const isPositionUnknown = useAppStore('playback', selectIsPositionUnknown);
 
   if (notice !== null) return { kind: 'notice', notice };
   if (entry === null) return { kind: 'searching' };

@@ -29,6 +29,10 @@ export function selectTrack({ nowPlaying }: PlaybackStoreState): Track | null {
   return nowPlaying.kind === 'track' ? nowPlaying.track : null;
 }
 
+export function selectIsPositionUnknown({ playback }: PlaybackStoreState): boolean {
+  return playback?.positionMs === null;
+}
+
 /** True for a track or an advertisement, while buffering too. */
 export function selectIsPlaying({ nowPlaying, playback }: PlaybackStoreState): boolean {
   return nowPlaying.kind === 'advertisement' ? nowPlaying.isPlaying : playback?.playing === true;

@@ -88,6 +88,12 @@ describe('the now-playing card', () => {
     expect(screen.getByText('1:33')).toBeOnTheScreen();
   });
 
+  it('shows the opening lines as static text when the player reports no position', async () => {
+    await renderHome({ sessions: [buildSession({ positionMs: null })] });
+
+    expect(screen.getByText('Fourth line')).toBeOnTheScreen();
+  });
+
   it('says so when the player reports no position', async () => {
     await renderHome({ sessions: [buildSession({ positionMs: null, durationMs: null })] });
 

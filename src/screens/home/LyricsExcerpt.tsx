@@ -6,6 +6,7 @@ import { getLyricsTexts } from '@/core/lyricsEntry';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLyricsNotice } from '@/hooks/useLyricsNotice';
 import { selectEntry } from '@/stores/lyricsStore';
+import { selectIsPositionUnknown } from '@/stores/playbackStore';
 import { spacing } from '@/theme/tokens';
 import { ExcerptLine } from './ExcerptLine';
 import { LiveLines } from './LiveLines';
@@ -16,6 +17,7 @@ const PLAIN_LINE_COUNT = 4;
 export function LyricsExcerpt(): ReactElement {
   const notice = useLyricsNotice();
   const entry = useAppStore('lyrics', selectEntry);
+  const isPositionUnknown = useAppStore('playback', selectIsPositionUnknown);
 
   if (notice !== null) return <StateView {...notice} isCompact />;
   if (entry === null) {
@@ -28,7 +30,7 @@ export function LyricsExcerpt(): ReactElement {
       </View>
     );
   }
-  if (entry.synced) return <LiveLines lines={entry.lines} />;
+  if (entry.synced && !isPositionUnknown) return <LiveLines lines={entry.lines} />;
 
   const texts = getLyricsTexts(entry).filter((text) => text.trim() !== '');
   return (
