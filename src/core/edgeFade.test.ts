@@ -2,13 +2,13 @@ import { computeFadeStops } from './edgeFade';
 
 const PANEL_ALPHAS = [0.1, 0.4, 0.85, 0.9, 0.99, 1];
 
-function composite(scrimAlpha: number, backgroundAlpha: number) {
+function compositeAlpha(scrimAlpha: number, backgroundAlpha: number) {
   return scrimAlpha + backgroundAlpha * (1 - scrimAlpha);
 }
 
 it.each(PANEL_ALPHAS)('composites to the panel alpha %d at each stop', (panelAlpha) => {
   for (const { scrimAlpha, backgroundAlpha } of computeFadeStops(panelAlpha)) {
-    expect(composite(scrimAlpha, backgroundAlpha)).toBeCloseTo(panelAlpha, 6);
+    expect(compositeAlpha(scrimAlpha, backgroundAlpha)).toBeCloseTo(panelAlpha, 6);
   }
 });
 
@@ -16,7 +16,7 @@ it.each(PANEL_ALPHAS)('stays within 1/255 of the panel alpha %d between stops', 
   const stops = computeFadeStops(panelAlpha);
   const errors = stops.slice(1).map((stop, index) => {
     const getMean = (key) => (stop[key] + stops[index][key]) / 2;
-    return Math.abs(composite(getMean('scrimAlpha'), getMean('backgroundAlpha')) - panelAlpha);
+    return Math.abs(compositeAlpha(getMean('scrimAlpha'), getMean('backgroundAlpha')) - panelAlpha);
   });
   expect(Math.max(...errors)).toBeLessThan(1 / 255);
 });

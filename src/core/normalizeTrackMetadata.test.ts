@@ -10,7 +10,7 @@ const VLC = 'org.videolan.vlc';
 
 const SONG = { title: 'Amber Tram', artist: 'Quill Harbor' };
 
-function normalize(title, artist = SONG.artist, sourcePackage = SPOTIFY) {
+function normalizeMetadata(title, artist = SONG.artist, sourcePackage = SPOTIFY) {
   return normalizeTrackMetadata({ title, artist, sourcePackage });
 }
 
@@ -69,7 +69,7 @@ describe('titles', () => {
     'Amber Tram-《旧港》电视剧插曲',
     'Amber Tram ‐ Live',
   ])('removes the edition from %s', (title) => {
-    expect(normalize(title)).toEqual(SONG);
+    expect(normalizeMetadata(title)).toEqual(SONG);
   });
 
   it.each([
@@ -84,7 +84,7 @@ describe('titles', () => {
     'Amber Tram Prod.By Sorrel',
     'Amber Tram Produced by Sorrel',
   ])('removes the guest credit from %s', (title) => {
-    expect(normalize(title)).toEqual(SONG);
+    expect(normalizeMetadata(title)).toEqual(SONG);
   });
 
   it.each([
@@ -97,7 +97,7 @@ describe('titles', () => {
     'Amber Tram (Live at the Old Gra',
     '[Official Audio] Amber Tram',
   ])('removes the brackets from %s', (title) => {
-    expect(normalize(title)).toEqual(SONG);
+    expect(normalizeMetadata(title)).toEqual(SONG);
   });
 
   it.each([
@@ -106,7 +106,7 @@ describe('titles', () => {
     ['Amber Tram - Live - Part 2', 'Amber Tram - Part 2'],
     ['Amber Tram (Pt. 2) [Live]', 'Amber Tram (Pt. 2)'],
   ])('keeps the part number of %s', (title, expectedTitle) => {
-    expect(normalize(title).title).toBe(expectedTitle);
+    expect(normalizeMetadata(title).title).toBe(expectedTitle);
   });
 
   it.each([
@@ -142,15 +142,15 @@ describe('titles', () => {
     '<3',
     'Amber Tram <Night Line>',
   ])('leaves %s unchanged', (title) => {
-    expect(normalize(title).title).toBe(title);
+    expect(normalizeMetadata(title).title).toBe(title);
   });
 
   it('keeps a title that is the name of its artist', () => {
-    expect(normalize('Quill Harbor - 2015 Remaster').title).toBe('Quill Harbor');
+    expect(normalizeMetadata('Quill Harbor - 2015 Remaster').title).toBe('Quill Harbor');
   });
 
   it('removes an unpaired surrogate, which cannot be sent in a URL', () => {
-    expect(normalize('Amber Tram \ud83c')).toEqual(SONG);
+    expect(normalizeMetadata('Amber Tram \ud83c')).toEqual(SONG);
   });
 });
 
@@ -171,13 +171,13 @@ describe('artists', () => {
     'Quill Harbor feat Sorrel',
     'Quill Harbor | Sorrel',
   ])('reduces %s to the main artist', (artist) => {
-    expect(normalize(SONG.title, artist)).toEqual(SONG);
+    expect(normalizeMetadata(SONG.title, artist)).toEqual(SONG);
   });
 
   it.each(['Little Feat Parade', 'Official Heron Society', 'Moss & the Lanterns', 'AX/ON', '!!!'])(
     'leaves %s unchanged',
     (artist) => {
-      expect(normalize(SONG.title, artist).artist).toBe(artist);
+      expect(normalizeMetadata(SONG.title, artist).artist).toBe(artist);
     },
   );
 });
@@ -231,7 +231,7 @@ describe('uploads', () => {
     ['Amber Tram - Quill Harbor', 'Quill Harbor Music'],
     ['Amber Tram - Quill Harbor', 'quillharborofficial'],
   ])('reads %s from the channel %s', (title, channel) => {
-    expect(normalize(title, channel, YOUTUBE)).toEqual(SONG);
+    expect(normalizeMetadata(title, channel, YOUTUBE)).toEqual(SONG);
   });
 
   it.each([
@@ -246,19 +246,19 @@ describe('uploads', () => {
     '「さよなら」の切符',
     'Stand by the Weir',
   ])('keeps the title in "Quill Harbor - %s"', (title) => {
-    expect(normalize(`Quill Harbor - ${title}`, SONG.artist, YOUTUBE).title).toBe(title);
+    expect(normalizeMetadata(`Quill Harbor - ${title}`, SONG.artist, YOUTUBE).title).toBe(title);
   });
 
   it.each(['[Quill] - Amber Tram', '(Q)UILL - Amber Tram'])(
     'keeps the brackets of the artist in %s',
     (title) => {
-      expect(normalize(title, 'Night Uploads', YOUTUBE).artist).toBe(title.split(' - ')[0]);
+      expect(normalizeMetadata(title, 'Night Uploads', YOUTUBE).artist).toBe(title.split(' - ')[0]);
     },
   );
 
   it('splits at a title that ends like an edition', () => {
     const title = 'Quill Harbor - Love in Stereo';
-    expect(normalize(title, 'Night Uploads', YOUTUBE)).toEqual({
+    expect(normalizeMetadata(title, 'Night Uploads', YOUTUBE)).toEqual({
       ...SONG,
       title: 'Love in Stereo',
     });
@@ -266,7 +266,7 @@ describe('uploads', () => {
 
   it('keeps the Chinese names of a bilingual video title', () => {
     const title = '简沐 Jian Mu【竹影邮差 Bamboo Postman】Official MV';
-    expect(normalize(title, 'Night Labels', YOUTUBE)).toEqual({
+    expect(normalizeMetadata(title, 'Night Labels', YOUTUBE)).toEqual({
       title: '竹影邮差',
       artist: '简沐',
     });
@@ -274,18 +274,21 @@ describe('uploads', () => {
 
   it('reads a labelled upload in YouTube Music', () => {
     const title = 'Quill Harbor - Amber Tram (Audio)';
-    expect(normalize(title, 'Night Uploads', YOUTUBE_MUSIC)).toEqual(SONG);
+    expect(normalizeMetadata(title, 'Night Uploads', YOUTUBE_MUSIC)).toEqual(SONG);
   });
 
   it('keeps a quotation that is part of the title', () => {
-    expect(normalize('Say "Amber"', SONG.artist, YOUTUBE).title).toBe('Say "Amber"');
+    expect(normalizeMetadata('Say "Amber"', SONG.artist, YOUTUBE).title).toBe('Say "Amber"');
   });
 
   it.each([
     ['Quill Harbor - Topic', YOUTUBE],
     ['Quill Harbor', YOUTUBE_MUSIC],
   ])('does not split a catalogue title from %s in %s', (artist, player) => {
-    expect(normalize('Tram - Depot', artist, player)).toEqual({ ...SONG, title: 'Tram - Depot' });
+    expect(normalizeMetadata('Tram - Depot', artist, player)).toEqual({
+      ...SONG,
+      title: 'Tram - Depot',
+    });
   });
 });
 
@@ -309,11 +312,11 @@ describe('files and streams', () => {
     ['Quill Harbor - Amber Tram', '不明なアーティスト'],
     ['Quill Harbor - Amber Tram', '알 수 없는 아티스트'],
   ])('reads %s by "%s"', (title, artist) => {
-    expect(normalize(title, artist, VLC)).toEqual(SONG);
+    expect(normalizeMetadata(title, artist, VLC)).toEqual(SONG);
   });
 
   it('keeps a number that starts the name of an artist', () => {
-    expect(normalize('40 Winks - Amber Tram.mp3', '', VLC).artist).toBe('40 Winks');
+    expect(normalizeMetadata('40 Winks - Amber Tram.mp3', '', VLC).artist).toBe('40 Winks');
   });
 });
 
@@ -323,7 +326,7 @@ describe('advertisements', () => {
     ['Spotify', 'Spotify', SPOTIFY],
     ['Advertisement', '', VLC],
   ])('returns null for %s by "%s"', (title, artist, player) => {
-    expect(normalize(title, artist, player)).toBeNull();
+    expect(normalizeMetadata(title, artist, player)).toBeNull();
   });
 
   it.each([
@@ -331,7 +334,7 @@ describe('advertisements', () => {
     ['Pandora', SPOTIFY],
     ['Advertisement for Rain', SPOTIFY],
   ])('treats %s in %s as a song', (title, player) => {
-    expect(normalize(title, SONG.artist, player)).toEqual({ ...SONG, title });
+    expect(normalizeMetadata(title, SONG.artist, player)).toEqual({ ...SONG, title });
   });
 });
 
@@ -355,7 +358,7 @@ it('never reduces a title with letters to nothing', () => {
   const player = fc.constantFrom(SPOTIFY, YOUTUBE, VLC);
   fc.assert(
     fc.property(text, text, text, player, (prefix, suffix, artist, sourcePackage) => {
-      expect(normalize(`${prefix}x${suffix}`, artist, sourcePackage).title).not.toBe('');
+      expect(normalizeMetadata(`${prefix}x${suffix}`, artist, sourcePackage).title).not.toBe('');
     }),
     { seed: 1, numRuns: 1000 },
   );

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { computeRowPlacement, computeThreeRowHeight, computeZoom } from './rollerGeometry';
 
-const SEED = { seed: 7, numRuns: 300 };
+const RUN_OPTIONS = { seed: 7, numRuns: 300 };
 
 function buildLayout(heights: number[], viewportHeight = 268) {
   return { rowHeights: { ...heights }, lineHeight: 29, viewportHeight, zoom: 1 };
@@ -59,7 +59,7 @@ describe('computeRowPlacement', () => {
       const gaps = edges.slice(1).map(({ top }, index) => top - edges[index].bottom);
       for (const gap of gaps) expect(gap).toBeCloseTo(gaps[0], 6);
     });
-    fc.assert(property, SEED);
+    fc.assert(property, RUN_OPTIONS);
   });
 
   it('never shows a row that crosses the edge of the viewport', () => {
@@ -73,14 +73,14 @@ describe('computeRowPlacement', () => {
         }
       },
     );
-    fc.assert(property, SEED);
+    fc.assert(property, RUN_OPTIONS);
   });
 
   it('centres the active row at full opacity for any height', () => {
     const property = fc.property(anyHeights, anyViewportHeight, (heights, viewportHeight) => {
       expect(placeRows(heights, 3, viewportHeight)[3]).toMatchObject({ offset: 0, opacity: 1 });
     });
-    fc.assert(property, SEED);
+    fc.assert(property, RUN_OPTIONS);
   });
 });
 

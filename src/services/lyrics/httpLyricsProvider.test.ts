@@ -11,7 +11,7 @@ const { title, artist, durationMs } = songs.japanese;
 const QUERY = { title, artist, durationMs };
 let server;
 
-function search() {
+function searchLyrics() {
   return createHttpLyricsProvider(server.baseUrl).search(title, artist, durationMs);
 }
 
@@ -42,7 +42,7 @@ afterEach(async () => {
 });
 
 it('returns the results of a search', async () => {
-  expect(await search()).toEqual([createSongResult(songs.japanese)]);
+  expect(await searchLyrics()).toEqual([createSongResult(songs.japanese)]);
 });
 
 it('gets a record by its id', async () => {
@@ -79,7 +79,7 @@ it.each([
   [204, '', 'provider-invalid-response'],
 ])('rejects status %i with the body %j as %s', async (status, body, code) => {
   server.nextHandlers.push((_, response) => response.writeHead(status).end(body));
-  await expect(search()).rejects.toMatchObject({ code });
+  await expect(searchLyrics()).rejects.toMatchObject({ code });
 });
 
 it('waits for a response that takes just under 8 s', async () => {
@@ -87,17 +87,17 @@ it('waits for a response that takes just under 8 s', async () => {
     jest.advanceTimersByTime(7999);
     handleApiRequest(request, response);
   });
-  expect(await search()).toHaveLength(1);
+  expect(await searchLyrics()).toHaveLength(1);
 });
 
 it('reports the ETIMEDOUT of a silent server as a timeout', async () => {
   server.nextHandlers.push(exceedTimeout);
-  await expect(search()).rejects.toMatchObject({ code: 'provider-timeout' });
+  await expect(searchLyrics()).rejects.toMatchObject({ code: 'provider-timeout' });
 });
 
 it("reports the ECONNABORTED of axios's XMLHttpRequest adapter as a timeout", async () => {
   axios.defaults.adapter = () => Promise.reject(new AxiosError('timeout', 'ECONNABORTED'));
-  await expect(search()).rejects.toMatchObject({ code: 'provider-timeout' });
+  await expect(searchLyrics()).rejects.toMatchObject({ code: 'provider-timeout' });
 });
 
 it.each([
@@ -108,7 +108,7 @@ it.each([
     jest.advanceTimersByTime(elapsedMs);
     request.socket.destroy();
   });
-  await expect(search()).rejects.toMatchObject({ code });
+  await expect(searchLyrics()).rejects.toMatchObject({ code });
 });
 
 it('finds lyrics through the client after one timeout', async () => {
