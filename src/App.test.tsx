@@ -25,7 +25,7 @@ it.each([
   expect(screen.queryAllByText('Saved')).toHaveLength(expectedCount);
 });
 
-it('recovers from a render error with Try again', async () => {
+it('recovers from a render error with Retry', async () => {
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   let isFailing = true;
@@ -39,7 +39,7 @@ it('recovers from a render error with Try again', async () => {
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 
   isFailing = false;
-  await pressControl('Try again');
+  await pressControl('Retry');
 
   expect(screen.getByText('Playing in Demo Player')).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ function renderErrorScreen(retryRender: () => void): ReactElement {
           tone="error"
           title="Something went wrong"
           detail="Your settings and saved lyrics are safe."
-          actions={[{ label: 'Try again', onPress: retryRender }]}
+          actions={[{ label: 'Retry', onPress: retryRender }]}
         />
       </ScreenScrollView>
     </Screen>

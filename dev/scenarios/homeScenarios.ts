@@ -69,6 +69,7 @@ export const scenarios: Scenarios = {
   'home-not-played': { song: songs.missing, session: { state: 'paused' } },
   'home-long-media': { song: songs.missing, session: { durationMs: 4_500_000 } },
 
+  'home-overlay-expanded': { overlay: 'expanded', foreground: 'app' },
   'home-overlay-minimized': { overlay: 'minimized', foreground: 'app' },
   'home-overlay-locked': { overlay: 'locked', foreground: 'app' },
   'home-overlay-refused': {

@@ -1,6 +1,7 @@
 import type { Fakes } from '../createFakes';
 import type { Preview, Scenario, Scenarios } from '../preview/scenario';
 import type { UiActions } from '../preview/uiActions';
+import { createSongResult } from '../songs/song';
 import { songs } from '../songs/songs';
 
 const SEARCH_LABEL = 'Search languages';
@@ -37,7 +38,11 @@ export const scenarios: Scenarios = {
     isPremium: true,
     settings: { isTranslationEnabled: true, mode: 'roller' },
   },
-  'translation-plain': { ...translatedOverlay, session: { positionMs: null } },
+  'translation-plain': {
+    ...translatedOverlay,
+    library: [],
+    results: [createSongResult({ ...songs.spanish, format: 'plain' })],
+  },
   'translation-preparing': { ...translatedOverlay, prepare: holdDownloads },
   'translation-waiting-for-wifi': {
     ...translatedOverlay,

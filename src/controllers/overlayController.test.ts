@@ -34,7 +34,7 @@ it('returns to hidden and says why when Android refuses the window', async () =>
   await showOverlay(app);
   expect([getState(app), app.stores.toast.getState().toast.text]).toEqual([
     'hidden',
-    "Android didn't allow the floating lyrics to open.",
+    'Android blocked the floating lyrics. Check Permissions in Settings.',
   ]);
 });
 

@@ -39,7 +39,7 @@ export function createOverlayController(options: Options): OverlayController {
       });
     } catch {
       closeOverlay();
-      toast.showToast("Android didn't allow the floating lyrics to open.", 'app');
+      toast.showToast('Android blocked the floating lyrics. Check Permissions in Settings.', 'app');
       await permissions.refreshPermissions();
     }
   }

@@ -84,14 +84,17 @@ function createTrackNotice(
         icon: WifiOff,
         title: 'Offline — lyrics not cached',
         detail: 'They will load when you are back online.',
-        actions: [],
+        actions: [fileAction],
       };
     case 'unreachable':
       return {
         icon: CloudAlert,
         title: "Couldn't reach the lyrics source",
         detail: 'It may be down or slow right now.',
-        actions: [{ label: 'Retry', onPress: lookup.retryLookup }],
+        actions: [
+          { label: 'Retry', onPress: lookup.retryLookup },
+          { ...sourceAction, label: 'Check source' },
+        ],
       };
     case 'rate-limited':
       return {
@@ -105,13 +108,13 @@ function createTrackNotice(
         icon: CirclePause,
         title: 'Ready when you are',
         detail: 'Lyrics load when this song plays.',
-        actions: [{ label: 'Look up now', onPress: lookup.retryLookup }],
+        actions: [{ label: 'Look up lyrics', onPress: lookup.retryLookup }],
       };
     case 'long-media':
       return {
         icon: Podcast,
         title: 'This is a long recording',
-        detail: 'Anything over 20 minutes is looked up only if you ask.',
+        detail: "Over 20 minutes, so it wasn't looked up.",
         actions: [{ label: 'Look up lyrics', onPress: lookup.retryLookup }],
       };
   }

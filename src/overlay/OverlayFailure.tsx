@@ -28,7 +28,7 @@ export function OverlayFailure({ onRetry }: { onRetry: () => void }): ReactEleme
         title="Couldn't show the lyrics"
         detail="Your music and saved lyrics are fine."
         actions={[
-          { label: 'Try again', onPress: onRetry },
+          { label: 'Retry', onPress: onRetry },
           { label: 'Close', onPress: closeOverlay },
         ]}
       />

@@ -170,7 +170,7 @@ describe('after a rendering error', () => {
   it('shows the lyrics again on a retry', async () => {
     await renderFailingOverlay();
     gradient.isFailing = false;
-    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
     expect(screen.getByText('First line')).toBeOnTheScreen();
   });
 

@@ -93,7 +93,7 @@ export const RollerRow = memo(function RollerRow(props: RollerRowProps): ReactEl
             fontWeight="700"
             alignment="center"
             isActive={isActive}
-            hasShadow={hasBacking}
+            hasShadow={hasBacking && !isActive}
           />
         )}
       </RowButton>

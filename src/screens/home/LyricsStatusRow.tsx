@@ -50,7 +50,7 @@ export function LyricsStatusRow({ track }: { track: Track }): ReactElement {
           variant="text"
           size="compact"
           icon={Search}
-          label={lookup.status === 'found' ? 'Wrong lyrics?' : 'Find lyrics'}
+          label={lookup.status === 'found' ? 'Wrong lyrics?' : 'Search manually'}
           onPress={() => {
             navigation.openScreen({ name: 'Search', params: { track } });
           }}

@@ -21,6 +21,11 @@ export function OverlaySwitch(): ReactElement {
   const { overlay } = useApp().controllers;
   const state = useAppStore('overlay', (overlayState) => overlayState.state);
   const isAllowed = useAppStore('permissions', hasAllPermissions);
+  const missingPermissionDetail = useAppStore('permissions', (status) =>
+    status.overlay || status.notificationAccess
+      ? 'Needs one more permission'
+      : 'Needs both permissions',
+  );
   const isOn = state !== 'hidden';
   return (
     <RowGroup>
@@ -28,7 +33,7 @@ export function OverlaySwitch(): ReactElement {
         icon={PictureInPicture}
         iconTone={isOn ? 'accent' : 'neutral'}
         title="Floating lyrics"
-        detail={isAllowed ? STATE_DETAILS[state] : 'Needs both permissions'}
+        detail={isAllowed ? STATE_DETAILS[state] : missingPermissionDetail}
         isOn={isOn}
         isDisabled={!isAllowed}
         onChange={isOn ? overlay.closeOverlay : overlay.showOverlay}

@@ -40,7 +40,7 @@ export function Shortcuts(): ReactElement {
       <Row
         icon={Settings}
         title="Settings"
-        detail="Text size, timing, translation"
+        detail="Font size, timing, translation"
         onPress={() => {
           navigation.navigate('Settings');
         }}

@@ -37,7 +37,12 @@ export function TrackHeader({ track, playerLabel, artworkUri }: TrackHeaderProps
     <View accessible style={styles.header}>
       <View>
         <GeneratedCover id={track.id} title={track.title} size={COVER_SIZE} />
-        {artworkUri !== null && <Image source={{ uri: artworkUri }} style={styles.artwork} />}
+        {artworkUri !== null && (
+          <Image
+            source={{ uri: artworkUri }}
+            style={[styles.artwork, { borderColor: colors.border }]}
+          />
+        )}
       </View>
       <View style={[styles.texts, { flexBasis: TEXTS_MIN_WIDTH * fontScale }]}>
         <AppText variant="title" numberOfLines={2} style={styles.title}>
@@ -72,6 +77,7 @@ const styles = StyleSheet.create({
     width: COVER_SIZE,
     height: COVER_SIZE,
     borderRadius: getCoverRadius(COVER_SIZE),
+    borderWidth: StyleSheet.hairlineWidth,
   },
   texts: { flexGrow: 1, flexShrink: 1 },
   // A right-to-left name stays beside the cover.

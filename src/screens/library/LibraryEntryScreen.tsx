@@ -50,7 +50,7 @@ export function LibraryEntryScreen({
             title="Couldn't open these lyrics"
             detail="The saved copy may be damaged. Cueline looks the song up again when you next play it."
             actions={[
-              { label: 'Try again', onPress: reloadEntry },
+              { label: 'Retry', onPress: reloadEntry },
               { label: 'Delete', onPress: confirmDeletion },
             ]}
           />

@@ -79,7 +79,7 @@ describe('the list', () => {
     expect(screen.getByText("Couldn't open your library")).toBeOnTheScreen();
     fakes.cacheStorage.isReadFailing = false;
 
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(listSongTitles()).toEqual(ALL_TITLES);
   });

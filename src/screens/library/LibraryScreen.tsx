@@ -26,7 +26,7 @@ function LibraryContent({ library }: { library: LibraryStoreState }): ReactEleme
           tone="error"
           title="Couldn't open your library"
           detail="Cueline couldn't read your phone's storage. None of your lyrics were deleted."
-          actions={[{ label: 'Try again', onPress: loadLibrary }]}
+          actions={[{ label: 'Retry', onPress: loadLibrary }]}
         />
       </ScreenScrollView>
     );

@@ -9,7 +9,7 @@ import { useTheme } from '@/theme/useTheme';
 
 // Android shows the menu item of the second step only after the first step.
 const STEPS = [
-  'Tap the greyed-out switch, then close the “Restricted setting” message.',
+  'Tap Grant, tap the greyed-out switch, then close the “Restricted setting” message.',
   'In App info, open the three-dot menu and choose “Allow restricted settings”.',
   'Come back here and tap Grant again.',
 ];

@@ -23,7 +23,7 @@ it('loads the price on a retry after the store was unavailable', async () => {
   expect(screen.getByText(/^Can't reach Google Play/)).toBeOnTheScreen();
 
   act(() => fakes.device.setNetwork('wifi'));
-  await pressControl('Try again');
+  await pressControl('Retry');
   expect(screen.getByRole('button', { name: BUY_LABEL })).toBeEnabled();
 });
 

@@ -16,7 +16,7 @@ function BuyButton(): ReactElement {
   if (purchaseStatus === 'pending') {
     return <Button label="Payment pending" variant="secondary" onPress={buyRoller} isDisabled />;
   }
-  if (price.status === 'unavailable') return <Button label="Try again" onPress={loadOffer} />;
+  if (price.status === 'unavailable') return <Button label="Retry" onPress={loadOffer} />;
   return (
     <Button
       label={price.status === 'loaded' ? `Buy for ${price.text}` : 'Loading the price'}

@@ -40,7 +40,7 @@ export function PrivacyScreen(): ReactElement {
           <Bloom variant="top" />
           <StateView
             icon={ShieldCheck}
-            title="No account, ads or analytics"
+            title="No account, no ads"
             detail="Cueline has no server of its own. A few features need other services, all listed here."
           />
         </Card>

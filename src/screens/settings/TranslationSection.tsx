@@ -13,7 +13,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { LANGUAGES } from '@/core/languages';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
-import { GoogleAttribution } from '@/screens/language/GoogleAttribution';
+import { GoogleAttribution } from './GoogleAttribution';
 import { MODEL_STATUS_LABELS, useModelStatuses } from '@/screens/language/useModelStatuses';
 import type { ModelStatus } from '@/stores/translationStore';
 import { useTheme } from '@/theme/useTheme';
