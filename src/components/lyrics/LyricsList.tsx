@@ -12,6 +12,7 @@ import { BLOCK_ROW_COUNT, countMountedRows } from '@/core/listGeometry';
 import { findRowFocus, type LyricRow } from '@/core/lyricRows';
 import { ListBlock } from './ListBlock';
 import { LIST_FADE_LENGTH, type SyncedLyricsProps } from './lyricsAppearance';
+import { selectMountedIndex } from './selectMountedIndex';
 import { useBrowsing } from './useBrowsing';
 import { useFadeIn } from './useFadeIn';
 import { useListScroll } from './useListScroll';
@@ -39,9 +40,7 @@ export function LyricsList(props: SyncedLyricsProps): ReactElement {
   const [viewportHeight, setViewportHeight] = useState(0);
   const [browsedBlockIndex, setBrowsedBlockIndex] = useState<number | null>(null);
 
-  // After a step of one row, the next row mounts in a later render than the highlight.
-  const deferredIndex = useDeferredValue(centerIndex);
-  const mountedIndex = Math.abs(centerIndex - deferredIndex) <= 1 ? deferredIndex : centerIndex;
+  const mountedIndex = selectMountedIndex(centerIndex, useDeferredValue(centerIndex));
 
   const { fadeStyle } = useFadeIn(rows);
   const { isBrowsing, holdBrowsing, releaseBrowsing, seekAndFollow } = useBrowsing(onSeek);

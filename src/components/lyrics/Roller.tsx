@@ -9,6 +9,7 @@ import { BrowseMarker } from './BrowseMarker';
 import type { SyncedLyricsProps } from './lyricsAppearance';
 import { RollerDragArea } from './RollerDragArea';
 import { RollerRow } from './RollerRow';
+import { selectMountedIndex } from './selectMountedIndex';
 import { useFadeIn } from './useFadeIn';
 import { useRollerBrowsing } from './useRollerBrowsing';
 import { useRollerLayout } from './useRollerLayout';
@@ -49,8 +50,7 @@ export function Roller(props: SyncedLyricsProps): ReactElement {
 
   const shownIndex = clampNumber(isBrowsing ? nearestIndex : centerIndex, 0, rows.length - 1);
   const shownRow = rows[shownIndex];
-  // After a step of one row, the next row mounts midway through the motion, not with the highlight.
-  const mountedIndex = Math.abs(shownIndex - nearestIndex) <= 1 ? nearestIndex : shownIndex;
+  const mountedIndex = selectMountedIndex(shownIndex, nearestIndex);
   const firstIndex = Math.max(0, mountedIndex - MOUNTED_ROW_RADIUS);
   const mountedRows = rows.slice(firstIndex, mountedIndex + MOUNTED_ROW_RADIUS + 1);
 
