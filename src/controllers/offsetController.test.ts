@@ -3,8 +3,8 @@ import { advanceTime } from '@test/startTestApp';
 
 const getOffset = ({ app }) => app.stores.sync.getState().trackOffsetMs;
 
-async function startWithOffset(offsetMs) {
-  const testApp = await startWithLyrics();
+async function startWithOffset(offsetMs, sessionFields = {}) {
+  const testApp = await startWithLyrics(sessionFields);
   testApp.app.controllers.offset.adjustTrackOffset(offsetMs);
   await advanceTime();
   return testApp;
@@ -37,6 +37,34 @@ it('applies the saved offset once a late duration arrives', async () => {
   await advanceTime(800);
   await updateSession(testApp, { durationMs: 201_000 });
   expect(getOffset(testApp)).toBe(500);
+});
+
+it.each([null, 200_000])(
+  'keeps an offset set at duration %p when the final duration arrives',
+  async (durationMs) => {
+    const testApp = await startWithOffset(500, { durationMs });
+    await updateSession(testApp, { durationMs: 201_000 });
+    expect(getOffset(testApp)).toBe(500);
+  },
+);
+
+it('saves an offset set before a late duration for the next play', async () => {
+  const testApp = await startWithOffset(500, { durationMs: null });
+  await updateSession(testApp, { durationMs: 201_000 });
+  await updateSession(testApp, { title: 'Next', durationMs: 180_000 });
+  await updateSession(testApp, { title: 'Song', durationMs: 201_000 });
+  expect(getOffset(testApp)).toBe(500);
+});
+
+it('keeps a reset when the duration is late again on the next play', async () => {
+  const testApp = await startWithOffset(500, { durationMs: null });
+  await updateSession(testApp, { durationMs: 201_000 });
+  testApp.app.controllers.offset.resetTrackOffset();
+  await advanceTime();
+  await updateSession(testApp, { title: 'Next', durationMs: 180_000 });
+  await updateSession(testApp, { title: 'Song', durationMs: null });
+  await updateSession(testApp, { durationMs: 201_000 });
+  expect(getOffset(testApp)).toBe(0);
 });
 
 it('adds a change made during the load to the saved offset', async () => {

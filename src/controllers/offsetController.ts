@@ -1,4 +1,5 @@
 import { clampNumber } from '@/core/clampNumber';
+import { isSameRecording } from '@/core/isSameRecording';
 import type { Track } from '@/core/model';
 import { OFFSET_RANGE_MS } from '@/core/settings';
 import type { Preferences } from '@/services/storage/storageTypes';
@@ -16,6 +17,8 @@ interface Options {
 /** Loads and saves the current track's offset. */
 export function createOffsetController({ stores, preferences, toast }: Options): OffsetController {
   let offsetLoad = Promise.resolve();
+  /** The current track, once the user has changed its offset. */
+  let adjustedTrack: Track | null = null;
 
   function getTrack(): Track | null {
     return selectTrack(stores.playback.getState());
@@ -32,6 +35,15 @@ export function createOffsetController({ stores, preferences, toast }: Options):
     }
   }
 
+  async function saveOffset(track: Track): Promise<void> {
+    adjustedTrack = track;
+    try {
+      await preferences.writeTrackOffset(track, stores.sync.getState().trackOffsetMs);
+    } catch {
+      toast.showToast("Couldn't save the timing for this song.", 'overlay');
+    }
+  }
+
   async function updateOffset(computeOffset: (offsetMs: number) => number): Promise<void> {
     const track = getTrack();
     await offsetLoad;
@@ -40,20 +52,21 @@ export function createOffsetController({ stores, preferences, toast }: Options):
     const requestedOffsetMs = computeOffset(stores.sync.getState().trackOffsetMs);
     const trackOffsetMs = clampNumber(requestedOffsetMs, OFFSET_RANGE_MS.min, OFFSET_RANGE_MS.max);
     stores.sync.setState({ trackOffsetMs });
-    try {
-      await preferences.writeTrackOffset(track, trackOffsetMs);
-    } catch {
-      toast.showToast("Couldn't save the timing for this song.", 'overlay');
-    }
+    await saveOffset(track);
   }
 
-  subscribeToValue(
-    [stores.playback],
-    () => getTrack()?.id,
-    (trackId) => {
-      offsetLoad = loadOffset(trackId);
-    },
-  );
+  function handleTrackChange(): void {
+    const track = getTrack();
+    if (track && adjustedTrack && isSameRecording(adjustedTrack, track)) {
+      // The user set the offset before the final duration arrived and changed the track id.
+      void saveOffset(track);
+      return;
+    }
+    adjustedTrack = null;
+    offsetLoad = loadOffset(track?.id);
+  }
+
+  subscribeToValue([stores.playback], () => getTrack()?.id, handleTrackChange);
 
   return {
     adjustTrackOffset: (deltaMs) => {
