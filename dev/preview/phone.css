@@ -1,3 +1,5 @@
+/* No selector may test the style attribute: Chromium would then restyle each animated frame in full. */
+
 html {
   height: 100%;
   background: radial-gradient(90% 80% at 40% 0%, #3a332a, #1d1a17) fixed;
@@ -14,7 +16,7 @@ body * {
 }
 
 /* Imitates textBreakStrategy="balanced", which the roller sets on its centred text. */
-[data-testid='lyrics-viewport'] [dir][style*='text-align: center'] {
+[data-testid='roller-rows'] [dir] {
   text-wrap: balance;
 }
 
@@ -81,7 +83,7 @@ body > div > div {
 }
 
 /* react-native-safe-area-context reads this element's padding, less its distance from the edge. */
-body > div[style*='safe-area-inset'] {
+body > div:empty {
   padding: calc(var(--margin-top) + var(--inset-top)) 0
     calc(var(--margin-bottom) + var(--inset-bottom)) !important;
 }
