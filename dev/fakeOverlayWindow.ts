@@ -12,6 +12,7 @@ interface FakeWindowState {
   /** Null while the window is hidden. */
   bounds: OverlayBounds | null;
   isMinimized: boolean;
+  isDocked: boolean;
   isLocked: boolean;
 }
 
@@ -26,7 +27,12 @@ export interface FakeOverlayWindow extends OverlayWindow {
   emitEvent: (event: OverlayWindowEvent) => void;
 }
 
-const HIDDEN_STATE: FakeWindowState = { bounds: null, isMinimized: false, isLocked: false };
+const HIDDEN_STATE: FakeWindowState = {
+  bounds: null,
+  isMinimized: false,
+  isDocked: false,
+  isLocked: false,
+};
 
 export function createFakeOverlayWindow(permissions: FakePermissions): FakeOverlayWindow {
   const store = createStore<FakeWindowState>(() => HIDDEN_STATE);
@@ -61,6 +67,9 @@ export function createFakeOverlayWindow(permissions: FakePermissions): FakeOverl
     },
     setMinimized(isMinimized) {
       if (fake.isShown()) store.setState({ isMinimized });
+    },
+    setDocked(isDocked) {
+      if (fake.isShown()) store.setState({ isDocked });
     },
     setLocked(isLocked) {
       if (fake.isShown()) store.setState({ isLocked });

@@ -11,6 +11,7 @@ import { createManualMatchController } from '@/controllers/manualMatchController
 import { createNavigationController } from '@/controllers/navigationController';
 import { createOffsetController } from '@/controllers/offsetController';
 import { createOverlayController } from '@/controllers/overlayController';
+import { startOverlayDocking } from '@/controllers/overlayDocking';
 import { createPermissionsController } from '@/controllers/permissionsController';
 import { createPlaybackController } from '@/controllers/playbackController';
 import { startRevocationHandler } from '@/controllers/revocationHandler';
@@ -51,7 +52,7 @@ export function createApp(dependencies: Dependencies): CuelineApp {
     toast,
   });
   const overlay = createOverlayController({ stores, overlayWindow, permissions, settings, toast });
-  const navigation = createNavigationController({ stores, device, overlay, toast });
+  const navigation = createNavigationController({ stores, device, toast });
   const playback = createPlaybackController({
     stores,
     mediaSessions,
@@ -111,6 +112,7 @@ export function createApp(dependencies: Dependencies): CuelineApp {
     // These start before playback, so that a session playing in the first snapshot counts as starting.
     startAutoShow({ stores, mediaSessions, overlay, permissions });
     startAutoHide(stores, overlay);
+    startOverlayDocking(stores, overlay);
     startRevocationHandler({ stores, permissions: dependencies.permissions, overlay });
     playback.startFollowing();
     stores.startup.setState({ isLoaded: true });

@@ -1,6 +1,6 @@
 import type { PointerEvent as ReactPointerEvent, ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { OVERLAY_PILL_HEIGHT } from '@/core/settings';
+import { OVERLAY_PILL_HEIGHT } from '@/core/overlayWindowMetrics';
 import { DRAG_HANDLE_ID, RESIZE_HANDLE_ID } from '@/services/dependencies/overlayWindow';
 import type { FakeOverlayWindow } from '../fakeOverlayWindow';
 import { clampBounds, moveFrame, resizeFrame } from './windowGeometry';
@@ -31,10 +31,10 @@ export function FloatingWindow({
   overlayWindow,
   children,
 }: FloatingWindowProps): ReactElement | null {
-  const { bounds, isMinimized, isLocked } = useStore(overlayWindow.store);
+  const { bounds, isMinimized, isDocked, isLocked } = useStore(overlayWindow.store);
   const area = useStore(windowMetricsStore, (metrics) => metrics.safeArea);
   if (!bounds) return null;
-  const frame = clampBounds(bounds, area, isMinimized);
+  const frame = clampBounds(isDocked ? { ...bounds, x: null, y: 0 } : bounds, area, isMinimized);
 
   function startGesture(startEvent: ReactPointerEvent): void {
     const isResizing = isInsideHandle(RESIZE_HANDLE_ID, startEvent);
@@ -76,9 +76,9 @@ export function FloatingWindow({
         left: frame.x,
         top: `calc(var(--inset-top) + ${frame.y}px)`,
         width: frame.width,
-        height: isMinimized ? OVERLAY_PILL_HEIGHT : frame.height,
+        height: isMinimized || isDocked ? OVERLAY_PILL_HEIGHT : frame.height,
       }}
-      onPointerDownCapture={startGesture}
+      onPointerDownCapture={isDocked ? undefined : startGesture}
     >
       {children}
     </div>

@@ -79,7 +79,7 @@ function hasLookupRun({ app, fakes }: Preview): boolean {
 export async function playScenario(scenario: Scenario, preview: Preview): Promise<void> {
   const { app, fakes } = preview;
   const { stores, controllers } = app;
-  const { screen, overlay, foreground = overlay ? 'player' : 'app' } = scenario;
+  const { screen, overlay, foreground = overlay && !screen ? 'player' : 'app' } = scenario;
   await waitUntil('the first screen', () => stores.navigation.getState().currentScreen !== null);
   await waitUntil('the lookup', () => hasLookupRun(preview));
 

@@ -1,5 +1,5 @@
 import { clampNumber } from '@/core/clampNumber';
-import { OVERLAY_MIN_SIZE, OVERLAY_PILL_HEIGHT } from '@/core/settings';
+import { OVERLAY_MIN_SIZE, OVERLAY_PILL_HEIGHT } from '@/core/overlayWindowMetrics';
 import type { OverlayBounds } from '@/services/dependencies/overlayWindow';
 import type { WindowMetrics } from './windowMetrics';
 

@@ -26,6 +26,7 @@ export const scenarios: Scenarios = {
   'onboarding-one-granted': { permissions: { notificationAccess: false } },
   'onboarding-restricted': { permissions: { notificationAccess: false }, run: returnWithoutGrant },
   'onboarding-granted': { screen: 'Onboarding' },
+  'onboarding-with-overlay': { screen: 'Onboarding', overlay: 'expanded' },
 
   'home-fresh-install': { ...FRESH_INSTALL, screen: 'Home' },
   'home-one-banner': { permissions: { overlay: false }, screen: 'Home' },

@@ -40,6 +40,7 @@ function generateFullLibrary(): LibraryItem[] {
 }
 
 export const scenarios: Scenarios = {
+  'library-with-overlay': { screen: 'Library', overlay: 'expanded' },
   library,
   'library-loading': {
     ...silentLibrary,

@@ -1,4 +1,5 @@
-import { OVERLAY_MIN_SIZE, type Settings } from '@/core/settings';
+import { OVERLAY_MIN_SIZE } from '@/core/overlayWindowMetrics';
+import type { Settings } from '@/core/settings';
 import type { Scenario, Scenarios } from '../preview/scenario';
 import { createLines, type Song } from '../songs/song';
 import { generateSong, songs } from '../songs/songs';

@@ -18,6 +18,7 @@ function createPurchaseScenario(outcome: BillingOutcome, expectedText: string): 
 }
 
 export const scenarios: Scenarios = {
+  'premium-with-overlay': { screen: 'Premium', overlay: 'expanded' },
   premium: { screen: 'Premium' },
   'premium-from-overlay': {
     overlay: 'expanded',

@@ -26,6 +26,7 @@ function createFileScenario(text: string): Scenario {
 }
 
 export const scenarios: Scenarios = {
+  'search-with-overlay': { screen: 'Search', overlay: 'expanded' },
   search: { screen: 'Search' },
   'search-searching': {
     screen: 'Search',

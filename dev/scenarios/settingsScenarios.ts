@@ -5,6 +5,12 @@ const LYRICS_SOURCE: Scenario = {
 };
 
 export const scenarios: Scenarios = {
+  'settings-with-overlay': {
+    overlay: 'expanded',
+    foreground: 'app',
+    run: ({ ui }) => ui.press('Settings'),
+  },
+  'settings-source-with-overlay': { ...LYRICS_SOURCE, overlay: 'expanded' },
   settings: { screen: 'Settings', settings: { globalOffsetMs: 300 } },
   'settings-roller': { screen: 'Settings', isPremium: true, settings: { mode: 'roller' } },
   'settings-largest': {

@@ -66,9 +66,10 @@ export interface OverlayController {
   showOverlay: () => void;
   closeOverlay: () => void;
   minimizeOverlay: () => void;
-  /** Leaves the minimized or the locked state. */
+  /** Leaves the minimized, the docked or the locked state. */
   expandOverlay: () => void;
   lockOverlay: () => void;
+  setDocked: (isDocked: boolean) => void;
 }
 
 export interface PermissionsController {
@@ -76,7 +77,7 @@ export interface PermissionsController {
 }
 
 export interface NavigationController {
-  /** Opens the Activity on a screen, from either root. The overlay minimizes until it is left. */
+  /** Opens the Activity on a screen, from either root. */
   openScreen: (request: ScreenRequest) => void;
   /** The navigator calls this after it has followed `requestedScreen`. */
   clearRequestedScreen: () => void;

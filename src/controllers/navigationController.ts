@@ -1,55 +1,42 @@
 import type { Device } from '@/services/dependencies/device';
 import type { Stores } from '@/stores/createStores';
-import type { ScreenName, ScreenRequest } from '@/stores/navigationStore';
+import type { ScreenRequest } from '@/stores/navigationStore';
 import { subscribeToActivityVisibility } from '@/stores/visibility';
-import type { NavigationController, OverlayController, ToastController } from './controllerTypes';
+import type { NavigationController, ToastController } from './controllerTypes';
+import { createTimer } from './timer';
+
+/** Some vendors' builds of Android ignore a start from the background without an error. */
+const ACTIVITY_START_TIMEOUT_MS = 4000;
 
 interface Options {
   stores: Stores;
   device: Device;
-  overlay: OverlayController;
   toast: ToastController;
 }
 
 export function createNavigationController(options: Options): NavigationController {
-  const { stores, device, overlay, toast } = options;
-  /** The screen for which `openScreen` minimized the overlay. */
-  let uncoveredScreen: ScreenName | null = null;
+  const { stores, device, toast } = options;
+  const activityStartTimer = createTimer();
 
-  function restoreOverlay(): void {
-    if (uncoveredScreen !== null) overlay.expandOverlay();
+  function reportActivityStartFailure(): void {
+    activityStartTimer.cancel();
+    toast.showToast('Open Cueline from your home screen to continue.', 'overlay');
   }
 
   function openScreen(request: ScreenRequest): void {
-    if (uncoveredScreen !== null || stores.overlay.getState().state === 'expanded') {
-      overlay.minimizeOverlay();
-      uncoveredScreen = request.name;
-    }
     stores.navigation.setState({ requestedScreen: request });
     if (stores.device.getState().isActivityVisible) return;
-
-    device.openActivity().catch(() => {
-      restoreOverlay();
-      toast.showToast('Open Cueline from your home screen to continue.', 'overlay');
-    });
+    activityStartTimer.start(ACTIVITY_START_TIMEOUT_MS, reportActivityStartFailure);
+    device.openActivity().catch(reportActivityStartFailure);
   }
 
-  function setCurrentScreen(currentScreen: ScreenName | null): void {
-    const previousScreen = stores.navigation.getState().currentScreen;
-    stores.navigation.setState({ currentScreen });
-    if (previousScreen === uncoveredScreen && currentScreen !== previousScreen) restoreOverlay();
-  }
-
-  stores.overlay.subscribe(() => {
-    uncoveredScreen = null;
-  });
-  subscribeToActivityVisibility(stores, (isActivityVisible) => {
-    if (!isActivityVisible && !stores.navigation.getState().isFilePickerOpen) restoreOverlay();
-  });
+  subscribeToActivityVisibility(stores, activityStartTimer.cancel);
 
   return {
     openScreen,
-    setCurrentScreen,
+    setCurrentScreen: (currentScreen) => {
+      stores.navigation.setState({ currentScreen });
+    },
     clearRequestedScreen: () => {
       stores.navigation.setState({ requestedScreen: null });
     },

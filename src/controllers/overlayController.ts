@@ -29,14 +29,12 @@ export function createOverlayController(options: Options): OverlayController {
     if (getState() !== 'hidden' || !hasAllPermissions(stores.permissions.getState())) return;
 
     const { overlayX, overlayY, overlayW, overlayH } = stores.settings.getState();
+    const bounds = { x: overlayX, y: overlayY, width: overlayW, height: overlayH };
+    // The window comes first, because a listener of the store can send it a command.
+    const windowShown = overlayWindow.showOverlay(bounds);
     stores.overlay.setState({ state: 'expanded' });
     try {
-      await overlayWindow.showOverlay({
-        x: overlayX,
-        y: overlayY,
-        width: overlayW,
-        height: overlayH,
-      });
+      await windowShown;
     } catch {
       closeOverlay();
       toast.showToast('Android blocked the floating lyrics. Check Permissions in Settings.', 'app');
@@ -47,7 +45,13 @@ export function createOverlayController(options: Options): OverlayController {
   function closeOverlay(): void {
     if (getState() === 'hidden') return;
     overlayWindow.hideOverlay();
-    stores.overlay.setState({ state: 'hidden' });
+    stores.overlay.setState({ state: 'hidden', isDocked: false });
+  }
+
+  function setDocked(isDocked: boolean): void {
+    if (getState() === 'hidden' || stores.overlay.getState().isDocked === isDocked) return;
+    overlayWindow.setDocked(isDocked);
+    stores.overlay.setState({ isDocked });
   }
 
   function setVisibleState(state: Exclude<OverlayState, 'hidden'>): void {
@@ -94,10 +98,12 @@ export function createOverlayController(options: Options): OverlayController {
       void showWindow();
     },
     closeOverlay,
+    setDocked,
     minimizeOverlay: () => {
       setVisibleState('minimized');
     },
     expandOverlay: () => {
+      setDocked(false);
       setVisibleState('expanded');
     },
     lockOverlay: () => {

@@ -26,8 +26,6 @@ export const FONT_SIZE_RANGE = { min: 12, max: 32 };
 export const TRANSPARENCY_RANGE = { min: 0, max: 90 };
 /** Applies to the global offset and to each track's offset. */
 export const OFFSET_RANGE_MS = { min: -5000, max: 5000 };
-export const OVERLAY_MIN_SIZE = { width: 300, height: 240 };
-export const OVERLAY_PILL_HEIGHT = 52;
 
 export function createDefaultSettings(
   deviceDefaults: Pick<Settings, 'targetLang' | 'lyricsBaseUrl'>,
@@ -40,7 +38,8 @@ export function createDefaultSettings(
     globalOffsetMs: 0,
     autoShow: false,
     overlayX: null,
-    overlayY: 96,
+    // Level with Home's card, whose status row then stays visible below the window.
+    overlayY: 64,
     overlayW: 360,
     overlayH: 360,
     isWifiRequiredForDownload: false,

@@ -1,4 +1,4 @@
-import { OVERLAY_MIN_SIZE, OVERLAY_PILL_HEIGHT } from '@/core/settings';
+import { OVERLAY_MIN_SIZE, OVERLAY_PILL_HEIGHT } from '@/core/overlayWindowMetrics';
 import {
   DRAG_HANDLE_ID,
   RESIZE_HANDLE_ID,
@@ -23,6 +23,9 @@ export function createOverlayWindowAdapter(nativeModule: Spec): OverlayWindow {
     },
     setMinimized: (isMinimized) => {
       nativeModule.setMinimized(isMinimized);
+    },
+    setDocked: (isDocked) => {
+      nativeModule.setDocked(isDocked);
     },
     setLocked: (isLocked) => {
       nativeModule.setLocked(isLocked);

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { getBorderColor } from '@/components/lyrics/lyricsAppearance';
 import { AppText } from '@/components/ui/AppText';
-import { OVERLAY_PILL_HEIGHT } from '@/core/settings';
+import { OVERLAY_PILL_HEIGHT } from '@/core/overlayWindowMetrics';
 import { computeLineHeight } from '@/core/textScript';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';

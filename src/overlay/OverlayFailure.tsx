@@ -12,7 +12,7 @@ export function OverlayFailure({ onRetry }: { onRetry: () => void }): ReactEleme
   const { colors } = useTheme();
   const { expandOverlay, closeOverlay } = useApp().controllers.overlay;
 
-  // A minimized window has no room for the buttons, and a locked one takes no touches.
+  // The pill is too low for the buttons, and a locked one takes no touches.
   useEffect(expandOverlay, [expandOverlay]);
 
   return (

@@ -10,6 +10,7 @@ import { OverlayFooter } from './OverlayFooter';
 import { OverlayHeader } from './OverlayHeader';
 import { BAR_HEIGHT, OFFSET_SHEET_HEIGHT } from './overlayMetrics';
 import { useOverlayContent } from './useOverlayContent';
+import { usePanelTransparency } from './usePanelTransparency';
 
 const LOCKED_INSET = spacing.s;
 
@@ -17,7 +18,7 @@ const LOCKED_INSET = spacing.s;
 export function OverlayPanel(): ReactElement {
   const content = useOverlayContent();
   const isRollerMode = useIsRollerMode();
-  const transparency = useAppStore('settings', (settings) => settings.transparency);
+  const transparency = usePanelTransparency();
   const isLocked = useAppStore('overlay', (overlay) => overlay.state === 'locked');
 
   // The sheet belongs to one song, so that a late tap cannot change the next song's offset.

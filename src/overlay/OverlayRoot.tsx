@@ -10,8 +10,8 @@ import { OverlayFailure } from './OverlayFailure';
 import { OverlayPanel } from './OverlayPanel';
 
 function OverlayWindowContent(): ReactElement {
-  const isMinimized = useAppStore('overlay', (overlay) => overlay.state === 'minimized');
-  return isMinimized ? <MinimizedPill /> : <OverlayPanel />;
+  const isPill = useAppStore('overlay', ({ state, isDocked }) => isDocked || state === 'minimized');
+  return isPill ? <MinimizedPill /> : <OverlayPanel />;
 }
 
 /** The React root of the overlay window. It must not use anything that needs an Activity. */

@@ -6,6 +6,7 @@ export const sizes = {
   touchTarget: 48,
   overlayTouchTarget: 44,
   rowMinHeight: 60,
+  titleBarHeight: 56,
   contentMaxWidth: 600,
 };
 

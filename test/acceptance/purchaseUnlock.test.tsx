@@ -1,8 +1,8 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { startWithLyrics } from '@test/playbackHelpers';
 import { renderApp } from '@test/renderApp';
 import { pressControl } from '@test/screenActions';
-import { advanceTime, reinstallTestApp } from '@test/startTestApp';
+import { advanceTime, reinstallTestApp, type TestApp } from '@test/startTestApp';
 
 async function buyFromOverlay() {
   const testApp = await renderApp(await startWithLyrics({ positionMs: 25_000 }));
@@ -11,7 +11,8 @@ async function buyFromOverlay() {
   return testApp;
 }
 
-function expectRoller() {
+function expectRollerOverPlayer({ fakes }: TestApp) {
+  act(() => fakes.device.setState({ isActivityVisible: false }));
   const overlay = screen.getByTestId('overlay');
   const activeRow = within(overlay).getByRole('button', { name: 'Second line', selected: true });
   expect(within(activeRow).getByText('Second line')).toHaveStyle({
@@ -26,22 +27,22 @@ function expectRoller() {
 }
 
 it('acceptance 9: a purchase shows the roller with a centred line and faded edges', async () => {
-  await buyFromOverlay();
+  const testApp = await buyFromOverlay();
 
   await pressControl('Done');
 
-  expectRoller();
+  expectRollerOverPlayer(testApp);
 });
 
 it('acceptance 9: Restore unlocks the roller after a reinstall', async () => {
   const { fakes } = await buyFromOverlay();
   screen.unmount();
-  await renderApp(await reinstallTestApp(fakes));
+  const testApp = await renderApp(await reinstallTestApp(fakes));
   await pressControl(/^Premium/);
 
   await pressControl('Restore purchase');
   await pressControl('Show the roller');
   await advanceTime(1000);
 
-  expectRoller();
+  expectRollerOverPlayer(testApp);
 });

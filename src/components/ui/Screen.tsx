@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/useTheme';
 import { TitleBar } from './TitleBar';
 
-interface ScreenProps {
+interface ScreenLayoutProps {
   /** Shows the compact bar with Back. */
   title?: string;
   /** The bar's trailing control: a compact text `Button` or an `IconButton`. */
@@ -13,7 +13,7 @@ interface ScreenProps {
   children?: ReactNode;
 }
 
-export function Screen({ title, action, children }: ScreenProps): ReactElement {
+export function Screen({ title, action, children }: ScreenLayoutProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const insetStyle = {

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OVERLAY_PILL_HEIGHT } from '@/core/overlayWindowMetrics';
+import { useAppStore } from '@/hooks/useAppStore';
 import { sizes, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -13,8 +15,9 @@ interface TitleBarProps {
 
 export function TitleBar({ title, action }: TitleBarProps): ReactElement {
   const navigation = useNavigation();
+  const isOverlayDocked = useAppStore('overlay', (overlay) => overlay.isDocked);
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isOverlayDocked && styles.belowDockedOverlay]}>
       <IconButton
         icon={ArrowLeft}
         label="Back"
@@ -38,8 +41,9 @@ const styles = StyleSheet.create({
     gap: spacing.xxs,
     width: '100%',
     maxWidth: sizes.contentMaxWidth,
-    minHeight: 56,
+    minHeight: sizes.titleBarHeight,
     paddingHorizontal: spacing.xs,
   },
+  belowDockedOverlay: { marginTop: OVERLAY_PILL_HEIGHT },
   title: { flex: 1 },
 });

@@ -27,6 +27,7 @@ export interface Spec extends TurboModule {
   showOverlay(bounds: Bounds, options: WindowOptions): Promise<void>;
   hideOverlay(): void;
   setMinimized(isMinimized: boolean): void;
+  setDocked(isDocked: boolean): void;
   setLocked(isLocked: boolean): void;
 }
 

@@ -100,14 +100,14 @@ describe('the now-playing card', () => {
     expect(screen.getByText("This player doesn't share its position")).toBeOnTheScreen();
   });
 
-  it('minimizes the overlay to open the search', async () => {
+  it('docks the overlay to open the search', async () => {
     const { fakes } = await renderHome();
     await pressControl(/^Floating lyrics/, 'switch');
 
     await pressControl('Wrong lyrics?');
 
     expect(screen.getByRole('heading', { name: 'Find lyrics' })).toBeOnTheScreen();
-    expect(fakes.overlayWindow.store.getState().isMinimized).toBe(true);
+    expect(fakes.overlayWindow.store.getState().isDocked).toBe(true);
   });
 });
 

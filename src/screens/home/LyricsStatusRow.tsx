@@ -41,11 +41,11 @@ export function LyricsStatusRow({ track }: { track: Track }): ReactElement {
   const { navigation } = useApp().controllers;
   const lookup = useAppStore('lyrics', (state) => state.lookup);
   const isOffline = useAppStore('device', (state) => state.network === 'none');
-  const doesNoticeOpenSearch = lookup.status === 'not-found' || lookup.status === 'no-source';
+  const hasNoticeSearchAction = lookup.status === 'not-found' || lookup.status === 'no-source';
   return (
     <View style={styles.row}>
       <Badge {...getStatusBadge(lookup, isOffline)} />
-      {!doesNoticeOpenSearch && (
+      {!hasNoticeSearchAction && (
         <Button
           variant="text"
           size="compact"

@@ -51,7 +51,7 @@ export function Shortcuts(): ReactElement {
         title="Premium"
         detail={rollerUnlocked ? 'The focused roller is yours' : 'Unlock the focused roller'}
         onPress={() => {
-          controllers.navigation.openScreen({ name: 'Premium' });
+          navigation.navigate('Premium');
         }}
       />
     </RowGroup>

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import type { Fakes } from '@dev/createFakes';
+import { startWithLyrics } from '@test/playbackHelpers';
 import { renderApp } from '@test/renderApp';
 import { pressControl } from '@test/screenActions';
 import { advanceTime, startTestApp, type TestAppOptions } from '@test/startTestApp';
@@ -56,4 +57,12 @@ it('leads an owner without the overlay permission to Onboarding', async () => {
   await openPremium({ isPremium: true, permissions: { overlay: false } });
   await pressControl('Show the roller');
   expect(screen.getByText('Lyrics over any player')).toBeOnTheScreen();
+});
+
+it('expands a minimized overlay to show the roller', async () => {
+  await renderApp(await startWithLyrics({}, { isPremium: true }));
+  await pressControl('Minimize');
+  await pressControl(/^Premium/);
+  await pressControl('Show the roller');
+  expect(screen.getByRole('button', { name: 'Switch to list' })).toBeOnTheScreen();
 });

@@ -54,6 +54,7 @@ function ShowRollerButton(): ReactElement {
     }
     navigation.goBack();
     overlay.showOverlay();
+    overlay.expandOverlay();
   }
 
   return <Button label="Show the roller" onPress={showRoller} />;

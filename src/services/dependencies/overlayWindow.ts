@@ -24,13 +24,15 @@ export type OverlayWindowEvent =
   /** Android refused the foreground service. The window stays, without its notification. */
   | { kind: 'service-refused' };
 
-/** The window keeps itself on the screen, and each showing starts expanded and unlocked. */
+/** The window keeps itself on the screen, and each showing starts expanded, undocked and unlocked. */
 export interface OverlayWindow {
   /** Rejects with `permission-denied` or `window-refused`. */
   showOverlay: (bounds: OverlayBounds) => Promise<void>;
   hideOverlay: () => void;
   /** A minimized window keeps its position and width, with the height OVERLAY_PILL_HEIGHT. */
   setMinimized: (isMinimized: boolean) => void;
+  /** A docked window has the same height, is centred at the top of the screen and cannot be moved. */
+  setDocked: (isDocked: boolean) => void;
   /** A locked window has alpha 0.8 and passes touches to the app below. */
   setLocked: (isLocked: boolean) => void;
   subscribe: Subscribe<OverlayWindowEvent>;
