@@ -22,12 +22,21 @@ interface Options {
 /** Finds the current track's lyrics: first in the cache, then at the lyrics source. */
 export function createLookupController(options: Options): LookupController {
   const { stores, cache, writeEntry, toast } = options;
-  const requests = createRequestScheduler(options);
+  const requests = createRequestScheduler({ ...options, onResolve: deleteProvisionalEntry });
   let currentTrack: Track | null = null;
+  /** The id under which the current track's lyrics were fetched before its duration arrived. */
+  let provisionalTrackId: string | null = null;
 
   function reportCacheFailure(): null {
     toast.showToast("Couldn't use the lyrics saved on your phone.");
     return null;
+  }
+
+  // It would list the song twice, and offline it could show lyrics that the duration rules out.
+  function deleteProvisionalEntry(resolvedTrack: Track): void {
+    if (resolvedTrack !== currentTrack || provisionalTrackId === null) return;
+    cache.deleteEntry(provisionalTrackId).catch(reportCacheFailure);
+    provisionalTrackId = null;
   }
 
   async function lookUpTrack(track: Track): Promise<void> {
@@ -44,6 +53,7 @@ export function createLookupController(options: Options): LookupController {
       await writeEntry(track, createLyricsEntry(fields));
     } else if (entry !== null) {
       stores.lyrics.setState({ lookup: { status: 'found', entry } });
+      deleteProvisionalEntry(track);
       await cache.markEntryUsed(track.id, now).catch(reportCacheFailure);
     } else {
       requests.scheduleRequest(track);
@@ -58,8 +68,10 @@ export function createLookupController(options: Options): LookupController {
       setLookupStatus(stores.lyrics, 'no-track');
       return;
     }
-    const hasLyrics = selectEntry(stores.lyrics.getState()) !== null;
-    const keepsLyrics = hasLyrics && previousTrack && isSameRecording(previousTrack, currentTrack);
+    const entry = selectEntry(stores.lyrics.getState());
+    const keepsLyrics = entry && previousTrack && isSameRecording(previousTrack, currentTrack);
+    const isProvisional = keepsLyrics && previousTrack.durationMs === null && !entry.manualMatch;
+    provisionalTrackId = isProvisional ? previousTrack.id : null;
     if (!keepsLyrics) setLookupStatus(stores.lyrics, 'searching');
     void lookUpTrack(currentTrack);
   }

@@ -40,6 +40,8 @@ interface Options {
   stores: Stores;
   lyricsClient: LyricsClient;
   writeEntry: WriteEntry;
+  /** Called once the source's lyrics for `track` are stored, or it has none. */
+  onResolve: (track: Track) => void;
 }
 
 function createWaitingRequest(delayMs: number): RequestState {
@@ -48,7 +50,7 @@ function createWaitingRequest(delayMs: number): RequestState {
 
 /** Asks the lyrics source about one track as soon as that is allowed, and publishes the outcome. */
 export function createRequestScheduler(options: Options): RequestScheduler {
-  const { stores, lyricsClient, writeEntry } = options;
+  const { stores, lyricsClient, writeEntry, onResolve } = options;
   const requestTimer = createTimer();
   let currentJob: RequestJob | null = null;
 
@@ -121,12 +123,13 @@ export function createRequestScheduler(options: Options): RequestScheduler {
       const content = getResultContent(response.value);
       const origin = { kind: 'provider', baseUrl, resultId: response.value.id } as const;
       const fields = { trackId: track.id, content, origin, manualMatch: false, now };
-      await writeEntry(track, createLyricsEntry(fields));
+      if (await writeEntry(track, createLyricsEntry(fields))) onResolve(track);
     } else if (response.status === 'rate-limited') {
       const { retryAt } = response;
       setRequest(job, { phase: 'rate-limited', sendAt: retryAt, maxDelayMs: retryAt - now });
     } else {
       setRequest(job, { phase: response.status });
+      if (response.status === 'not-found') onResolve(track);
     }
   }
 

@@ -21,7 +21,7 @@ export type LyricsLookup =
 export type MissingStatus = Exclude<LyricsLookup['status'], 'found'>;
 
 export interface LyricsStoreState {
-  /** Always describes the current track. */
+  /** Describes the current track. After a late duration, `entry` can have its previous id. */
   lookup: LyricsLookup;
 }
 
