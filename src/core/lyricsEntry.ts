@@ -1,3 +1,4 @@
+import { createLyricLines } from './createLyricLines';
 import { hashText } from './hashText';
 import type { LyricsContent, LyricsEntry, LyricsOrigin, LyricsResult } from './model';
 
@@ -30,8 +31,7 @@ export function createLyricsEntry(fields: LyricsEntryFields): LyricsEntry {
 
 export function getResultContent(result: LyricsResult): LyricsContent {
   if (!result.synced) return { synced: false, lines: [], plainText: result.plainText };
-  const lines = result.lines.map(({ timeMs, text }, index) => ({ index, timeMs, text }));
-  return { synced: true, lines, plainText: null };
+  return { synced: true, lines: createLyricLines(result.lines), plainText: null };
 }
 
 /** Returns the text of each displayed line, empty lines included. */

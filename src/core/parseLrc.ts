@@ -1,4 +1,5 @@
 import { Lrc } from 'lrc-kit';
+import { createLyricLines } from './createLyricLines';
 import type { LyricLine } from './model';
 
 export const LINE_BREAK_PATTERN = /\r\n|[\n\r\u0085\u2028\u2029]/;
@@ -56,11 +57,6 @@ function readOffsetMs(sourceLines: readonly string[]): number {
   return Number.isSafeInteger(offsetMs) ? offsetMs : 0;
 }
 
-function joinTexts(earlierText: string | undefined, text: string): string {
-  if (!earlierText || earlierText === text) return text;
-  return text === '' ? earlierText : `${earlierText}\n${text}`;
-}
-
 /**
  * Returns the timed lines of an .lrc file in time order, or an empty array when it has none.
  * Texts that share a timestamp are joined with a line break, in file order.
@@ -69,20 +65,14 @@ export function parseLrc(text: string): LyricLine[] {
   const sourceLines = splitSourceLines(text)
     .filter((line) => line !== '')
     .map(collapseWhitespace);
-  const textsByTimeMs = new Map<number, string>();
-  for (const { timesMs, text: lineText } of sourceLines.map(parseTimedLine)) {
-    for (const timeMs of timesMs) {
-      textsByTimeMs.set(timeMs, joinTexts(textsByTimeMs.get(timeMs), lineText));
-    }
-  }
+  const timedTexts = sourceLines
+    .map(parseTimedLine)
+    .flatMap((line) => line.timesMs.map((timeMs) => ({ timeMs, text: line.text })));
   const offsetMs = readOffsetMs(sourceLines);
-  return [...textsByTimeMs]
-    .sort(([firstTimeMs], [secondTimeMs]) => firstTimeMs - secondTimeMs)
-    .map(([timeMs, lineText], index) => ({
-      index,
-      timeMs: Math.max(0, timeMs - offsetMs),
-      text: lineText,
-    }));
+  return createLyricLines(timedTexts).map((line) => ({
+    ...line,
+    timeMs: Math.max(0, line.timeMs - offsetMs),
+  }));
 }
 
 function listLyricLines(text: string): string[] {
