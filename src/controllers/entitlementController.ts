@@ -42,7 +42,7 @@ export function createEntitlementController(
   let purchaseEventCount = 0;
 
   const isUnlocked = (): boolean => stores.entitlement.getState().rollerUnlocked;
-  const isOnline = (): boolean => stores.device.getState().isNetworkValidated;
+  const isNetworkValidated = (): boolean => stores.device.getState().isNetworkValidated;
   const getStatus = (): PurchaseStatus => stores.entitlement.getState().purchaseStatus;
   const isBusy = (): boolean => getStatus() === 'purchasing' || getStatus() === 'restoring';
 
@@ -60,12 +60,13 @@ export function createEntitlementController(
     settings.saveSettings({ mode: 'list' });
     stores.entitlement.setState({ rollerUnlocked: false });
     record.saveVerification(null);
+    if (stores.navigation.getState().currentScreen === 'Premium') void loadPrice();
     toast.showToast('Google Play no longer lists your purchase, so the roller is locked.');
   }
 
   async function queryPurchases(): Promise<QueryOutcome> {
     const initialEventCount = purchaseEventCount;
-    const couldRevokeAtStart = isOnline() && getStatus() !== 'purchasing';
+    const couldRevokeAtStart = isNetworkValidated() && getStatus() !== 'purchasing';
     const result = await billing.restore().catch(() => null);
     if (result === null) return 'inconclusive';
     if (result.rollerUnlocked) {
@@ -73,7 +74,8 @@ export function createEntitlementController(
       return 'owned';
     }
     // Offline, Play answers from a cache that can be empty for an owner.
-    const canRevoke = couldRevokeAtStart && isOnline() && purchaseEventCount === initialEventCount;
+    const canRevoke =
+      couldRevokeAtStart && isNetworkValidated() && purchaseEventCount === initialEventCount;
     if (canRevoke && isUnlocked()) revokeRoller();
     if (result.isPending) return 'pending';
     return canRevoke ? 'not-owned' : 'inconclusive';

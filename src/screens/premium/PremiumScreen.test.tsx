@@ -66,3 +66,14 @@ it('expands a minimized overlay to show the roller', async () => {
   await pressControl('Show the roller');
   expect(screen.getByRole('button', { name: 'Switch to list' })).toBeOnTheScreen();
 });
+
+it('offers the roller again when a refund arrives while the screen is open', async () => {
+  const fakes = await openPremium({ isPremium: true });
+  act(() => fakes.device.setState({ isActivityVisible: false }));
+  fakes.billing.setOwnership('none');
+
+  act(() => fakes.device.setState({ isActivityVisible: true }));
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: BUY_LABEL })).toBeEnabled();
+});
