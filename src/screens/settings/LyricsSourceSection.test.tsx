@@ -73,6 +73,14 @@ it('saves a valid address when the user goes back', async () => {
   expect(getSavedAddress()).toBe('https://other.example.org');
 });
 
+it('saves a valid address when the user switches to another app', async () => {
+  const { fakes, getSavedAddress } = await renderWithTypedAddress('other.example.org');
+
+  await act(async () => fakes.device.setState({ isActivityVisible: false }));
+
+  expect(getSavedAddress()).toBe('https://other.example.org');
+});
+
 it('keeps an invalid address when Back closes the question about it', async () => {
   await renderWithTypedAddress(CLEARTEXT_ADDRESS);
   await pressAndroidBack();

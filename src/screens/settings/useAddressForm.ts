@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { AddressOutcome } from '@/controllers/controllerTypes';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -19,7 +19,8 @@ interface AddressForm {
 }
 
 export function useAddressForm(): AddressForm {
-  const { lyricsSource } = useApp().controllers;
+  const { stores, controllers } = useApp();
+  const { lyricsSource } = controllers;
   const savedAddress = useAppStore('settings', (settings) => settings.lyricsBaseUrl);
   const [draft, setDraft] = useState<string | null>(null);
   const [check, setCheck] = useState(UNTESTED);
@@ -36,6 +37,16 @@ export function useAddressForm(): AddressForm {
     else setCheck(outcome);
     return outcome.status === 'succeeded';
   }
+
+  // Switching to another app does not blur the field.
+  const saveOnLeave = useEffectEvent(saveAddress);
+  useEffect(
+    () =>
+      stores.device.subscribe((device, previousDevice) => {
+        if (previousDevice.isActivityVisible && !device.isActivityVisible) saveOnLeave();
+      }),
+    [stores],
+  );
 
   function saveAndTestAddress(): void {
     if (!saveAddress()) return;
