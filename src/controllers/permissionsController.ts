@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/shallow';
 import type { Permissions } from '@/services/dependencies/permissions';
 import type { Stores } from '@/stores/createStores';
 import type { PermissionsController, ToastController } from './controllerTypes';
@@ -29,7 +30,9 @@ export function createPermissionsController({
     refreshPermissions: async () => {
       // A failed read keeps the last known status.
       const status = await permissions.readStatus().catch(() => null);
-      if (status !== null) stores.permissions.setState(status);
+      // A store update without a change means that the user has returned from Android's settings.
+      if (status === null || shallow(status, stores.permissions.getState())) return;
+      stores.permissions.setState(status);
     },
     requestNotificationPermission: async () => {
       if (hasRequestedNotifications || !stores.device.getState().isActivityVisible) return;

@@ -43,7 +43,15 @@ export function createPlaybackController(options: Options): PlaybackController {
       return { kind: 'advertisement', playerLabel, isPlaying: isSessionPlaying(session) };
     }
     const hasPlayed = selection.playedIds.includes(session.id);
-    return { kind: 'track', track: followed.track, playerLabel, artworkUri, hasPlayed };
+    const isBuffering = session.state === 'buffering';
+    return {
+      kind: 'track',
+      track: followed.track,
+      playerLabel,
+      artworkUri,
+      hasPlayed,
+      isBuffering,
+    };
   }
 
   function applySessions(sessions: MediaSession[]): void {

@@ -12,6 +12,7 @@ export type NowPlaying =
       artworkUri: string | null;
       /** The session has been playing at some time since the app first saw it. */
       hasPlayed: boolean;
+      isBuffering: boolean;
     };
 
 export interface PlaybackStoreState {

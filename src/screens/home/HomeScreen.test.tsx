@@ -100,6 +100,15 @@ describe('the now-playing card', () => {
     expect(screen.getByText("This player doesn't share its position")).toBeOnTheScreen();
   });
 
+  it('says "Playing" while the player has not confirmed a seek', async () => {
+    const { app, fakes } = await renderHome();
+    fakes.mediaSessions.seekToPosition = () => Promise.resolve();
+
+    act(() => app.controllers.sync.seekToLine(3));
+
+    expect(screen.getByText('Playing in Demo Player')).toBeOnTheScreen();
+  });
+
   it('docks the overlay to open the search', async () => {
     const { fakes } = await renderHome();
     await pressControl(/^Floating lyrics/, 'switch');
@@ -112,13 +121,20 @@ describe('the now-playing card', () => {
 });
 
 describe('the overlay switch', () => {
-  it('shows and closes the overlay', async () => {
+  it('shows the overlay', async () => {
     const { fakes } = await renderHome();
 
     await pressControl(/^Floating lyrics/, 'switch');
+
     expect(fakes.overlayWindow.isShown()).toBe(true);
+  });
+
+  it('closes the overlay', async () => {
+    const { fakes } = await renderHome();
+    await pressControl(/^Floating lyrics/, 'switch');
 
     await pressControl(/^Floating lyrics/, 'switch');
+
     expect(fakes.overlayWindow.isShown()).toBe(false);
   });
 
@@ -159,6 +175,17 @@ it('removes a banner when its permission is granted', async () => {
   await advanceTime();
 
   expect(screen.queryByText(/^Allow/)).toBeNull();
+});
+
+it('does not take a poll for a return from the settings page', async () => {
+  const { fakes } = await renderHome({ permissions: { overlay: false } });
+  fakes.permissions.openSettingsPage = () => Promise.resolve();
+  await pressControl('Not now');
+  await pressControl('Grant Display over other apps');
+
+  await advanceTime(2000);
+
+  expect(screen.queryByText('Was the switch greyed out?')).toBeNull();
 });
 
 it('counts newly saved lyrics in the Library shortcut', async () => {

@@ -17,9 +17,12 @@ const TEXTS_MIN_WIDTH = 130;
 
 const PLAYBACK_ICONS = { Playing: AudioLines, Buffering: Hourglass, Paused: Pause };
 
-function selectPlaybackLabel({ playback }: PlaybackStoreState): keyof typeof PLAYBACK_ICONS {
+function selectPlaybackLabel({
+  nowPlaying,
+  playback,
+}: PlaybackStoreState): keyof typeof PLAYBACK_ICONS {
   if (!playback?.playing) return 'Paused';
-  return playback.rate === 0 ? 'Buffering' : 'Playing';
+  return nowPlaying.kind === 'track' && nowPlaying.isBuffering ? 'Buffering' : 'Playing';
 }
 
 interface TrackHeaderProps {
@@ -46,7 +49,7 @@ export function TrackHeader({ track, playerLabel, artworkUri }: TrackHeaderProps
       </View>
       <View style={[styles.texts, { flexBasis: TEXTS_MIN_WIDTH * fontScale }]}>
         <AppText variant="title" numberOfLines={2} style={styles.title}>
-          {track.title || 'Untitled'}
+          {track.title}
         </AppText>
         <AppText numberOfLines={1} style={styles.artist}>
           {track.artist || 'Unknown artist'}
