@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextStyle } from 'react-native';
 import { computeLineHeight, isRightToLeft } from '@/core/textScript';
+import { getLargeTextStyle } from '@/theme/largeTextStyle';
 import { useTheme } from '@/theme/useTheme';
 import { getTextShadow } from './lyricsAppearance';
 
@@ -39,6 +40,7 @@ export function LyricText(props: LyricTextProps): ReactElement {
           includeFontPadding: false,
           textAlign: isCentered ? 'center' : startEdge,
           ...(props.hasShadow && getTextShadow(colors)),
+          ...getLargeTextStyle(),
           ...style,
         }}
       >

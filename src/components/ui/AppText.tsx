@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { computeLineHeight } from '@/core/textScript';
 import type { ColorName } from '@/theme/colors';
+import { getLargeTextStyle } from '@/theme/largeTextStyle';
 import { typography, type TextVariant } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
@@ -16,5 +18,13 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  return <Text {...textProps} style={[typography[variant], { color: colors[color] }, style]} />;
+  const font = typography[variant];
+  const text = typeof textProps.children === 'string' ? textProps.children : '';
+  const lineHeight = Math.max(font.lineHeight, computeLineHeight(text, font.fontSize));
+  return (
+    <Text
+      {...textProps}
+      style={[font, { lineHeight, color: colors[color] }, style, getLargeTextStyle()]}
+    />
+  );
 }

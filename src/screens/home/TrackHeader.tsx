@@ -6,9 +6,10 @@ import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { GeneratedCover, getCoverRadius } from '@/components/ui/GeneratedCover';
 import type { Track } from '@/core/model';
+import { computeLineHeight } from '@/core/textScript';
 import { useAppStore } from '@/hooks/useAppStore';
 import type { PlaybackStoreState } from '@/stores/playbackStore';
-import { spacing } from '@/theme/tokens';
+import { spacing, typography } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 const COVER_SIZE = 84;
@@ -48,10 +49,17 @@ export function TrackHeader({ track, playerLabel, artworkUri }: TrackHeaderProps
         )}
       </View>
       <View style={[styles.texts, { flexBasis: TEXTS_MIN_WIDTH * fontScale }]}>
-        <AppText variant="title" numberOfLines={2} style={styles.title}>
+        <AppText
+          variant="title"
+          numberOfLines={2}
+          style={[
+            styles.name,
+            { lineHeight: computeLineHeight(track.title, typography.title.fontSize) },
+          ]}
+        >
           {track.title}
         </AppText>
-        <AppText numberOfLines={1} style={styles.artist}>
+        <AppText numberOfLines={1} style={styles.name}>
           {track.artist || 'Unknown artist'}
         </AppText>
         <View style={styles.player}>
@@ -84,8 +92,7 @@ const styles = StyleSheet.create({
   },
   texts: { flexGrow: 1, flexShrink: 1 },
   // A right-to-left name stays beside the cover.
-  title: { lineHeight: 24, textAlign: 'left' },
-  artist: { textAlign: 'left' },
+  name: { textAlign: 'left' },
   player: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: spacing.xxs },
   playerText: { flex: 1 },
 });
