@@ -10,7 +10,8 @@ export function OverlayMessage({ children }: { children: ReactNode }): ReactElem
   const { colors } = useTheme();
   const hasBacking = useHasBacking();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    // Both React roots share the focused field, and by default a tap here would only blur it.
+    <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
       <View style={[styles.card, hasBacking && { backgroundColor: getBackingColor(colors) }]}>
         {children}
       </View>

@@ -26,7 +26,9 @@ export const ListRow = memo(function ListRow(props: ListRowProps): ReactElement 
   const isActive = phase === 'active';
 
   return (
+    // A view that is flattened at opacity 1 would move its children, and TalkBack's focus with them.
     <View
+      collapsable={false}
       style={{ opacity: OPACITY_BY_PHASE[phase] }}
       onLayout={(event) => {
         onMeasure(rowIndex, event.nativeEvent.layout.height);

@@ -63,6 +63,7 @@ export function LyricsList(props: SyncedLyricsProps): ReactElement {
       <ScrollView
         ref={scrollViewRef}
         testID="lyrics-viewport"
+        keyboardShouldPersistTaps="always"
         scrollEnabled={onSeek !== undefined}
         fadingEdgeLength={LIST_FADE_LENGTH}
         showsVerticalScrollIndicator={false}

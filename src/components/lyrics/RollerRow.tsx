@@ -17,6 +17,9 @@ import { RowButton } from './RowButton';
 
 const TRANSLATION_SCALE = 0.62;
 const BACKING_OUTSET = 4;
+// A line of text is lower than a touch target, so the gaps around it take touches too.
+const ROW_HIT_SLOP = { top: 12, bottom: 12 };
+const TEXT_HIT_SLOP = { ...ROW_HIT_SLOP, left: 24, right: 24 };
 /** Keeps a line that has just ended from outshining the next one while it leaves the centre. */
 const MAX_INACTIVE_OPACITY = 0.75;
 // Outside the viewport, because a transparent view still takes touches and accessibility focus.
@@ -76,11 +79,18 @@ export const RollerRow = memo(function RollerRow(props: RollerRowProps): ReactEl
   return (
     <Animated.View
       style={[styles.row, placementStyle]}
+      hitSlop={ROW_HIT_SLOP}
       onLayout={(event) => {
         onMeasure(rowIndex, event.nativeEvent.layout.height);
       }}
     >
-      <RowButton row={row} isActive={isActive} onSeek={props.onSeek} style={styles.content}>
+      <RowButton
+        row={row}
+        isActive={isActive}
+        onSeek={props.onSeek}
+        hitSlop={TEXT_HIT_SLOP}
+        style={styles.content}
+      >
         {hasBacking && <RowBacking rowIndex={rowIndex} position={position} />}
         {row.kind === 'gap' ? (
           <GapDots row={row} isActive={isActive} fontSize={fontSize} />

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, View, type Insets, type StyleProp, type ViewStyle } from 'react-native';
 import type { LyricRow } from '@/core/lyricRows';
 import { opacities } from '@/theme/tokens';
 
@@ -8,6 +8,7 @@ interface RowButtonProps {
   isActive: boolean;
   onSeek: ((lineIndex: number) => void) | undefined;
   style: StyleProp<ViewStyle>;
+  hitSlop?: Insets;
   children: ReactNode;
 }
 
@@ -17,6 +18,7 @@ export function RowButton({
   isActive,
   onSeek,
   style,
+  hitSlop,
   children,
 }: RowButtonProps): ReactElement {
   if (row.kind === 'gap') {
@@ -33,6 +35,7 @@ export function RowButton({
       role="button"
       aria-selected={isActive}
       accessibilityHint="Plays from this line"
+      hitSlop={hitSlop}
       onPress={() => {
         onSeek(row.lineIndex);
       }}

@@ -2,7 +2,6 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { StateView } from '@/components/ui/StateView';
@@ -11,6 +10,7 @@ import type { LibraryStoreState } from '@/stores/libraryStore';
 import type { ScreenParams } from '@/stores/navigationStore';
 import { spacing } from '@/theme/tokens';
 import { SummaryRow, SummaryRowSkeleton } from './SummaryRow';
+import type { SwipeableRef } from './SwipeToDelete';
 import { UsageCard } from './UsageCard';
 import { useSummarySearch } from './useSummarySearch';
 
@@ -40,11 +40,11 @@ export function SummaryList({ library }: { library: LibraryStoreState }): ReactE
   const { query, setQuery, matches } = useSummarySearch(library.summaries);
   const { height, fontScale } = useWindowDimensions();
   const isUsageShown = query === '' || height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
-  const swipedRow = useRef<SwipeableMethods>(null);
+  const swipedRow = useRef<SwipeableRef>(null);
 
   /** Closes the row that was swiped before, so that at most one is open. */
-  const setSwipedRow = useCallback((row: SwipeableMethods | null) => {
-    if (swipedRow.current !== row) swipedRow.current?.close();
+  const setSwipedRow = useCallback((row: SwipeableRef | null) => {
+    if (swipedRow.current !== row) swipedRow.current?.current?.close();
     swipedRow.current = row;
   }, []);
 

@@ -1,6 +1,5 @@
 import { memo, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { GeneratedCover, getCoverRadius } from '@/components/ui/GeneratedCover';
@@ -11,7 +10,7 @@ import { useApp } from '@/hooks/useApp';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { formatDay } from './formatDay';
-import { SwipeToDelete } from './SwipeToDelete';
+import { SwipeToDelete, type SwipeableRef } from './SwipeToDelete';
 
 const COVER_SIZE = 44;
 // In a narrower window, or beside a longer date, the badge moves under the date so that the title
@@ -25,7 +24,7 @@ interface SummaryRowProps {
   isFirst: boolean;
   isLast: boolean;
   onOpen: (trackId: string) => void;
-  onSwipeStart: (row: SwipeableMethods | null) => void;
+  onSwipeStart: (row: SwipeableRef) => void;
 }
 
 function getBadgeLabel({ manualMatch, synced }: LyricsSummary): string | null {

@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '@/components/ui/AppText';
@@ -8,12 +8,15 @@ import { useTheme } from '@/theme/useTheme';
 
 const ACTION_WIDTH = 88;
 
+/** Identifies a row. The methods themselves are replaced on each render. */
+export type SwipeableRef = RefObject<SwipeableMethods | null>;
+
 interface SwipeToDeleteProps {
   /** The screen reader label of the revealed button. */
   label: string;
   onDelete: () => void;
-  /** Receives this row's methods, so that the list can close it later. */
-  onSwipeStart: (row: SwipeableMethods | null) => void;
+  /** Receives this row's ref, so that the list can close it later. */
+  onSwipeStart: (row: SwipeableRef) => void;
   /** The row is open from the release of a swipe until it has closed completely. */
   onOpenChange: (isOpen: boolean) => void;
   /** Must be opaque. */
@@ -63,7 +66,7 @@ export function SwipeToDelete({
       renderRightActions={renderAction}
       onSwipeableOpenStartDrag={() => {
         setIsRevealed(true);
-        onSwipeStart(swipeableRef.current);
+        onSwipeStart(swipeableRef);
       }}
       onSwipeableWillOpen={() => {
         onOpenChange(true);
