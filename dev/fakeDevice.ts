@@ -9,6 +9,7 @@ export interface FakeDevice extends Device {
   /** False makes `openActivity` reject. */
   canOpenActivity: boolean;
   openActivityCount: number;
+  isNavigationBarDark: boolean;
   setState: (changes: Partial<DeviceState>) => void;
   /** Also sets `isNetworkValidated`. */
   setNetwork: (network: DeviceState['network']) => void;
@@ -32,6 +33,7 @@ export function createFakeDevice(): FakeDevice {
     emitter,
     canOpenActivity: true,
     openActivityCount: 0,
+    isNavigationBarDark: false,
     subscribe: emitter.subscribe,
     setState: store.setState,
     setNetwork(network) {
@@ -39,6 +41,9 @@ export function createFakeDevice(): FakeDevice {
     },
     isOnline: () => store.getState().network !== 'none',
     readState: () => Promise.resolve(store.getState()),
+    setNavigationBarDark(isDark) {
+      device.isNavigationBarDark = isDark;
+    },
     async openActivity() {
       device.openActivityCount += 1;
       // Android starts an Activity asynchronously.

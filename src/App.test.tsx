@@ -25,6 +25,14 @@ it.each([
   expect(screen.queryAllByText('Saved')).toHaveLength(expectedCount);
 });
 
+it("applies the app's theme to the navigation bar", async () => {
+  const { app, fakes } = await renderApp(await startTestApp({ settings: { theme: 'light' } }));
+
+  await act(async () => app.controllers.settings.saveSettings({ theme: 'dark' }));
+
+  expect(fakes.device.isNavigationBarDark).toBe(true);
+});
+
 it('recovers from a render error with Retry', async () => {
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => undefined);

@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +9,7 @@ import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StateView } from '@/components/ui/StateView';
 import { Toast } from '@/components/ui/Toast';
 import type { CuelineApp } from '@/controllers/cuelineApp';
-import { AppContext } from '@/hooks/useApp';
+import { AppContext, useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { spacing } from '@/theme/tokens';
@@ -35,6 +35,13 @@ function AppContent(): ReactElement {
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const isLoaded = useAppStore('startup', (state) => state.isLoaded);
+  const isActivityVisible = useAppStore('device', (device) => device.isActivityVisible);
+  const { systemBars } = useApp().controllers;
+
+  useEffect(() => {
+    if (isActivityVisible) systemBars.setNavigationBarDark(isDark);
+  }, [isActivityVisible, isDark, systemBars]);
+
   return (
     <View style={[styles.root, { backgroundColor: colors.background }]}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

@@ -74,6 +74,7 @@ export function createApp(dependencies: Dependencies): CuelineApp {
     overlay,
     navigation,
     entitlement,
+    systemBars: device,
     offset: createOffsetController({ stores, preferences, toast }),
     lookup: createLookupController({ stores, cache, lyricsClient, writeEntry, toast }),
     sync: createSyncController({ stores, playback, toast }),

@@ -1,6 +1,7 @@
 // The commands that components can give. None rejects: a failure is a result, a store state or a toast.
 import type { LyricsEntry, LyricsResult, Track } from '@/core/model';
 import type { DisplayMode, Settings } from '@/core/settings';
+import type { Device } from '@/services/dependencies/device';
 import type { PermissionName } from '@/services/dependencies/permissions';
 import type { RequestFailure } from '@/stores/lyricsStore';
 import type { ScreenName, ScreenRequest } from '@/stores/navigationStore';
@@ -121,4 +122,5 @@ export interface Controllers {
   translation: TranslationController;
   entitlement: EntitlementController;
   toast: ToastController;
+  systemBars: Pick<Device, 'setNavigationBarDark'>;
 }

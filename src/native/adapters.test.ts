@@ -65,6 +65,7 @@ it.each([
   ['setBackgroundStartEnabled', createMediaSessionsAdapter, [true]],
   ['hideOverlay', createOverlayWindowAdapter, []],
   ['setMinimized', createOverlayWindowAdapter, [true]],
+  ['setNavigationBarDark', createDeviceAdapter, [true]],
   ['setDocked', createOverlayWindowAdapter, [true]],
   ['setLocked', createOverlayWindowAdapter, [false]],
   ['showRevocationNotification', createPermissionsAdapter, []],

@@ -7,5 +7,8 @@ export function createDeviceAdapter(nativeModule: Spec): Device {
     readState: () => nativeModule.readState(),
     subscribe: (listener) => subscribeToEvent(nativeModule, nativeModule.onStateChange, listener),
     openActivity: () => nativeModule.openActivity(),
+    setNavigationBarDark: (isDark) => {
+      nativeModule.setNavigationBarDark(isDark);
+    },
   };
 }

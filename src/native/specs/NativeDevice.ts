@@ -12,6 +12,7 @@ export interface Spec extends TurboModule {
   startEventForwarding(): void;
   readState(): Promise<State>;
   openActivity(): Promise<void>;
+  setNavigationBarDark(isDark: boolean): void;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('CuelineDevice');

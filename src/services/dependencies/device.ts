@@ -15,4 +15,6 @@ export interface Device {
   subscribe: Subscribe<DeviceState>;
   /** Starts the Activity or brings it to the front. Rejects with `activity-not-found`. */
   openActivity: () => Promise<void>;
+  /** Does nothing without an Activity. */
+  setNavigationBarDark: (isDark: boolean) => void;
 }
