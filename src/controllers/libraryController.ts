@@ -87,9 +87,7 @@ export function createLibraryController({
       manualMatch: storedEntry.manualMatch,
       now: Date.now(),
     });
-    await writeEntry(track, newEntry);
-    // `writeEntry` reports a failed write with its own toast, which must stay.
-    if ((await readEntry(track.id))?.fetchedAt === newEntry.fetchedAt) {
+    if (await writeEntry(track, newEntry)) {
       toast.showToast(newEntry.id === entry.id ? 'Already up to date' : 'Lyrics updated');
     }
     return { status: 'refreshed', entry: newEntry };

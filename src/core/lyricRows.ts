@@ -10,7 +10,7 @@ interface RowBase {
   timeMs: number;
 }
 
-export interface TextRow extends RowBase {
+interface TextRow extends RowBase {
   kind: 'text';
   text: string;
   translation: string | null;

@@ -10,7 +10,8 @@ import { opacities, sizes } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { ControlGroup } from './ControlGroup';
 import { MAX_FONT_SCALE } from './overlayMetrics';
-import type { OverlayContent } from './useOverlayContent';
+import type { LyricsView } from '@/hooks/useLyricsView';
+import { selectIsOffline } from '@/stores/selectIsOffline';
 
 const OFFLINE_TEXT = 'Offline-cached';
 const ICON_SIZE = 14;
@@ -25,7 +26,7 @@ const TRANSLATION_TEXTS: Record<LyricsTranslation['status'], string | null> = {
   unavailable: 'Translation unavailable',
 };
 
-function getContentText(content: OverlayContent): string | null {
+function getContentText(content: LyricsView): string | null {
   if (content.kind === 'searching') return 'Searching…';
   if (content.kind !== 'plain') return null;
   return content.entry.synced
@@ -34,11 +35,11 @@ function getContentText(content: OverlayContent): string | null {
 }
 
 /** One message: about the translation, else about the content, else that the phone is offline. */
-export function FooterStatus({ content }: { content: OverlayContent }): ReactElement | null {
+export function FooterStatus({ content }: { content: LyricsView }): ReactElement | null {
   const { colors } = useTheme();
   const { retryTranslation } = useApp().controllers.translation;
   const translationStatus = useAppStore('translation', (state) => state.translation.status);
-  const isOffline = useAppStore('device', (device) => device.network === 'none');
+  const isOffline = useAppStore('device', selectIsOffline);
   const isOfflineCached = isOffline && 'entry' in content;
   const message = TRANSLATION_TEXTS[translationStatus] ?? getContentText(content);
   if (message === null && !isOfflineCached) return null;

@@ -13,15 +13,15 @@ import { selectTrack } from '@/stores/playbackStore';
 import { opacities, spacing, typography } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { MAX_FONT_SCALE } from './overlayMetrics';
-import { useOverlayContent, type OverlayContent } from './useOverlayContent';
+import { useLyricsView, type LyricsView } from '@/hooks/useLyricsView';
 
 /** Returns the first part of the active line, or an empty string when nothing is being sung. */
-function getActiveText(content: OverlayContent, activeLineIndex: number): string {
+function getActiveText(content: LyricsView, activeLineIndex: number): string {
   if (content.kind !== 'synced') return '';
   return content.entry.lines[activeLineIndex]?.text.trim().split('\n')[0] ?? '';
 }
 
-function getIdleText(content: OverlayContent, title: string): string {
+function getIdleText(content: LyricsView, title: string): string {
   if (content.kind === 'notice') return content.notice.title;
   return content.kind === 'searching' ? 'Searching…' : title;
 }
@@ -30,7 +30,7 @@ function getIdleText(content: OverlayContent, title: string): string {
 export function MinimizedPill(): ReactElement {
   const { colors } = useTheme();
   const { expandOverlay } = useApp().controllers.overlay;
-  const content = useOverlayContent();
+  const content = useLyricsView();
   const activeText = useAppStore('sync', (sync) => getActiveText(content, sync.activeLineIndex));
   const title = useAppStore('playback', (state) => selectTrack(state)?.title ?? '');
   const toastText = useAppStore('toast', ({ toast }) =>

@@ -14,7 +14,7 @@ import { selectTrack } from '@/stores/playbackStore';
 import { LyricsSkeleton } from './LyricsSkeleton';
 import { OverlayMessage } from './OverlayMessage';
 import { useHasBacking } from './useHasBacking';
-import type { OverlayContent } from './useOverlayContent';
+import type { LyricsView } from '@/hooks/useLyricsView';
 
 interface SyncedBodyProps extends LyricsAppearance {
   lines: readonly LyricLine[];
@@ -43,7 +43,7 @@ function SyncedBody({ lines, translations, ...appearance }: SyncedBodyProps): Re
 }
 
 interface OverlayBodyProps {
-  content: OverlayContent;
+  content: LyricsView;
   /** A locked window takes no touches, so a notice shows no buttons. */
   isLocked: boolean;
 }

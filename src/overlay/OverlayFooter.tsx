@@ -11,10 +11,10 @@ import { ControlGroup } from './ControlGroup';
 import { FooterStatus } from './FooterStatus';
 import { BAR_HEIGHT } from './overlayMetrics';
 import { TimingChip } from './TimingChip';
-import type { OverlayContent } from './useOverlayContent';
+import type { LyricsView } from '@/hooks/useLyricsView';
 
 interface OverlayFooterProps {
-  content: OverlayContent;
+  content: LyricsView;
   onOpenOffsetSheet: () => void;
 }
 

@@ -9,14 +9,14 @@ import { OverlayBody } from './OverlayBody';
 import { OverlayFooter } from './OverlayFooter';
 import { OverlayHeader } from './OverlayHeader';
 import { BAR_HEIGHT, OFFSET_SHEET_HEIGHT } from './overlayMetrics';
-import { useOverlayContent } from './useOverlayContent';
+import { useLyricsView } from '@/hooks/useLyricsView';
 import { usePanelTransparency } from './usePanelTransparency';
 
 const LOCKED_INSET = spacing.s;
 
 /** The expanded overlay. While it is locked, only the lyrics show. */
 export function OverlayPanel(): ReactElement {
-  const content = useOverlayContent();
+  const content = useLyricsView();
   const isRollerMode = useIsRollerMode();
   const transparency = usePanelTransparency();
   const isLocked = useAppStore('overlay', (overlay) => overlay.state === 'locked');

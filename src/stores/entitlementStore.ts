@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-export type Price =
-  { status: 'loading' } | { status: 'loaded'; text: string } | { status: 'unavailable' };
+type Price = { status: 'loading' } | { status: 'loaded'; text: string } | { status: 'unavailable' };
 
 export type PurchaseStatus =
   | 'idle'

@@ -3,10 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SkeletonBar } from '@/components/ui/SkeletonBar';
 import { StateView } from '@/components/ui/StateView';
 import { getLyricsTexts } from '@/core/lyricsEntry';
-import { useAppStore } from '@/hooks/useAppStore';
-import { useLyricsNotice } from '@/hooks/useLyricsNotice';
-import { selectEntry } from '@/stores/lyricsStore';
-import { selectIsPositionUnknown } from '@/stores/playbackStore';
+import { useLyricsView } from '@/hooks/useLyricsView';
 import { spacing } from '@/theme/tokens';
 import { ExcerptLine } from './ExcerptLine';
 import { LiveLines } from './LiveLines';
@@ -15,12 +12,10 @@ const PLAIN_LINE_COUNT = 4;
 
 /** A few lines of the current track's lyrics, or the reason why there are none. */
 export function LyricsExcerpt(): ReactElement {
-  const notice = useLyricsNotice();
-  const entry = useAppStore('lyrics', selectEntry);
-  const isPositionUnknown = useAppStore('playback', selectIsPositionUnknown);
+  const view = useLyricsView();
 
-  if (notice !== null) return <StateView {...notice} isCompact />;
-  if (entry === null) {
+  if (view.kind === 'notice') return <StateView {...view.notice} isCompact />;
+  if (view.kind === 'searching') {
     return (
       <View style={styles.skeleton}>
         <SkeletonBar width="58%" height={14} />
@@ -30,9 +25,9 @@ export function LyricsExcerpt(): ReactElement {
       </View>
     );
   }
-  if (entry.synced && !isPositionUnknown) return <LiveLines lines={entry.lines} />;
+  if (view.kind === 'synced') return <LiveLines lines={view.entry.lines} />;
 
-  const texts = getLyricsTexts(entry).filter((text) => text.trim() !== '');
+  const texts = getLyricsTexts(view.entry).filter((text) => text.trim() !== '');
   return (
     <View accessible style={styles.plainLines}>
       {texts.slice(0, PLAIN_LINE_COUNT).map((text, index) => (

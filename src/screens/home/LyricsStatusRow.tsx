@@ -9,6 +9,7 @@ import type { Track } from '@/core/model';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
 import type { LyricsLookup } from '@/stores/lyricsStore';
+import { selectIsOffline } from '@/stores/selectIsOffline';
 import { sizes, spacing } from '@/theme/tokens';
 
 function getStatusBadge(lookup: LyricsLookup, isOffline: boolean): BadgeProps {
@@ -40,7 +41,7 @@ function getStatusBadge(lookup: LyricsLookup, isOffline: boolean): BadgeProps {
 export function LyricsStatusRow({ track }: { track: Track }): ReactElement {
   const { navigation } = useApp().controllers;
   const lookup = useAppStore('lyrics', (state) => state.lookup);
-  const isOffline = useAppStore('device', (state) => state.network === 'none');
+  const isOffline = useAppStore('device', selectIsOffline);
   const hasNoticeSearchAction = lookup.status === 'not-found' || lookup.status === 'no-source';
   return (
     <View style={styles.row}>

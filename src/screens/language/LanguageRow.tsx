@@ -4,7 +4,7 @@ import { Row } from '@/components/ui/Row';
 import type { Language } from '@/core/languages';
 import type { ModelStatus } from '@/stores/translationStore';
 import { useTheme } from '@/theme/useTheme';
-import { MODEL_STATUS_LABELS } from './useModelStatuses';
+import { MODEL_STATUS_LABELS } from './modelStatusLabels';
 
 /** Keeps a right-to-left name aligned with the English name above it. */
 const LEFT_TO_RIGHT_MARK = '\u200E';

@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useScreenContentStyle } from '@/components/ui/useScreenContentStyle';
 import type { TrackNames } from '@/core/metadata/trackNames';
+import { isFromSource } from '@/core/isFromSource';
 import type { Track } from '@/core/model';
 import { normalizeTrackMetadata } from '@/core/normalizeTrackMetadata';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -23,7 +24,7 @@ import { TrackCaption } from './TrackCaption';
 import { useManualSearch, type SearchState } from './useManualSearch';
 import { useMatchActions } from './useMatchActions';
 
-/** With more results, the file row is below the fold, so the title bar offers it too. */
+/** With more results, the file row is outside the viewport, so the title bar offers it too. */
 const MAX_SHORT_LIST_LENGTH = 4;
 
 function formatHeading(state: SearchState): string | null {
@@ -36,8 +37,8 @@ function formatHeading(state: SearchState): string | null {
 function useResultIdInUse(track: Track): string | null {
   const baseUrl = useAppStore('settings', (settings) => settings.lyricsBaseUrl);
   const entry = useAppStore('lyrics', selectEntry);
-  if (entry?.trackId !== track.id || entry.origin.kind !== 'provider') return null;
-  return entry.origin.baseUrl === baseUrl ? entry.origin.resultId : null;
+  if (entry?.trackId !== track.id || !isFromSource(entry.origin, baseUrl)) return null;
+  return entry.origin.resultId;
 }
 
 export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {

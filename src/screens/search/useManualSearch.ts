@@ -4,6 +4,7 @@ import type { TrackNames } from '@/core/metadata/trackNames';
 import type { Track } from '@/core/model';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
+import { selectIsOffline } from '@/stores/selectIsOffline';
 
 export type SearchState = SearchOutcome | { status: 'searching' };
 
@@ -42,8 +43,8 @@ export function useManualSearch(track: Track, initialNames: TrackNames): ManualS
 
   useEffect(() => {
     if (outcome?.status !== 'offline') return;
-    return stores.device.subscribe(({ network }) => {
-      if (network !== 'none') setQuery({ ...query });
+    return stores.device.subscribe((device) => {
+      if (!selectIsOffline(device)) setQuery({ ...query });
     });
   }, [outcome, query, stores]);
 

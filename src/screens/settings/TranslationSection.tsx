@@ -14,7 +14,9 @@ import { LANGUAGES } from '@/core/languages';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
 import { GoogleAttribution } from './GoogleAttribution';
-import { MODEL_STATUS_LABELS, useModelStatuses } from '@/screens/language/useModelStatuses';
+import { MODEL_STATUS_LABELS } from '@/screens/language/modelStatusLabels';
+import { useModelStatuses } from '@/screens/language/useModelStatuses';
+import { selectIsOffline } from '@/stores/selectIsOffline';
 import type { ModelStatus } from '@/stores/translationStore';
 import { useTheme } from '@/theme/useTheme';
 
@@ -27,7 +29,7 @@ function TargetLanguageRow(): ReactElement {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const targetLang = useAppStore('settings', (state) => state.targetLang);
-  const isOffline = useAppStore('device', (state) => state.network === 'none');
+  const isOffline = useAppStore('device', selectIsOffline);
   const status = useModelStatuses()[targetLang];
   const name = LANGUAGES.find(({ tag }) => tag === targetLang)?.englishName ?? targetLang;
   const hasFailed = status === 'failed';

@@ -1,17 +1,17 @@
 import type { LyricsEntry } from '@/core/model';
-import { useAppStore } from '@/hooks/useAppStore';
-import { useLyricsNotice, type LyricsNotice } from '@/hooks/useLyricsNotice';
+import { useAppStore } from './useAppStore';
+import { useLyricsNotice, type LyricsNotice } from './useLyricsNotice';
 import { selectEntry } from '@/stores/lyricsStore';
 import { selectIsPositionUnknown } from '@/stores/playbackStore';
 
-export type OverlayContent =
+export type LyricsView =
   | { kind: 'notice'; notice: LyricsNotice }
   | { kind: 'searching' }
   /** `plain` includes synced lyrics whose player reports no position. */
   | { kind: 'plain' | 'synced'; entry: LyricsEntry };
 
-/** Decides what the overlay shows. It does not change with the active line. */
-export function useOverlayContent(): OverlayContent {
+/** Decides what Home and the overlay show. It does not change with the active line. */
+export function useLyricsView(): LyricsView {
   const notice = useLyricsNotice();
   const entry = useAppStore('lyrics', selectEntry);
   const isPositionUnknown = useAppStore('playback', selectIsPositionUnknown);
