@@ -3,6 +3,7 @@ import type { LyricsEntry } from '@/core/model';
 import type { LibraryItem } from '@dev/initialState';
 import { buildEntry, buildTrack } from './builders';
 import { renderApp } from './renderApp';
+import { pressControl } from './screenActions';
 import { advanceTime, startTestApp, type TestAppOptions } from './startTestApp';
 
 export function buildLibraryItem(title: string, fields: Partial<LyricsEntry> = {}): LibraryItem {
@@ -10,15 +11,10 @@ export function buildLibraryItem(title: string, fields: Partial<LyricsEntry> = {
   return { track, entry: buildEntry({ trackId: track.id, ...fields }) };
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 /** Starts the app and opens the Library from Home. */
 export async function openLibrary(options: TestAppOptions) {
   const testApp = await renderApp(await startTestApp(options));
-  await pressButton(/^Library/);
+  await pressControl(/^Library/);
   return testApp;
 }
 

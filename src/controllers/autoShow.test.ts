@@ -2,7 +2,7 @@ import { buildSession } from '@test/builders';
 import { flushPromises, updateSession } from '@test/playbackHelpers';
 import { advanceTime, startTestApp } from '@test/startTestApp';
 
-// No test here advances the timers, because none fires while the React host is paused.
+// `flushPromises` runs no timer, because none fires while the React host is paused.
 
 function startInBackground(fields = {}, options = {}) {
   return startTestApp({

@@ -18,7 +18,6 @@ describe('model statuses', () => {
   it('does not list the models at startup', async () => {
     const listDownloadedModels = jest.fn();
     await startTestApp({
-      settings: { isTranslationEnabled: true },
       prepare: ({ translator }) => {
         translator.listDownloadedModels = listDownloadedModels;
       },
@@ -81,11 +80,15 @@ describe('downloading', () => {
 });
 
 describe('network conditions', () => {
-  it('fails at once offline and downloads on reconnection', async () => {
+  it('fails at once offline', async () => {
     const testApp = await startTestApp({ network: 'none' });
     await downloadModel(testApp);
     expect(getModelStatus(testApp)).toBe('failed');
+  });
 
+  it('downloads on reconnection', async () => {
+    const testApp = await startTestApp({ network: 'none' });
+    await downloadModel(testApp);
     testApp.fakes.device.setNetwork('other');
     await advanceTime();
     expect(getModelStatus(testApp)).toBe('downloaded');

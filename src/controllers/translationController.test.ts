@@ -96,20 +96,26 @@ describe('translating', () => {
 });
 
 describe('failures', () => {
-  it.each(['isDownloadFailing', 'isTranslationFailing'] as const)(
-    'is unavailable while %s, and recovers on retry',
-    async (failure) => {
-      const testApp = await startWithResult();
-      testApp.fakes.translator[failure] = true;
-      await toggleTranslation(testApp);
-      expect(getTranslation(testApp).status).toBe('unavailable');
+  const FAILURES = ['isDownloadFailing', 'isTranslationFailing'] as const;
 
-      testApp.fakes.translator[failure] = false;
-      testApp.app.controllers.translation.retryTranslation();
-      await advanceTime();
-      expect(getTranslation(testApp).status).toBe('ready');
-    },
-  );
+  async function translateWithFailure(failure) {
+    const testApp = await startWithResult();
+    testApp.fakes.translator[failure] = true;
+    await toggleTranslation(testApp);
+    return testApp;
+  }
+
+  it.each(FAILURES)('is unavailable while %s', async (failure) => {
+    expect(getTranslation(await translateWithFailure(failure)).status).toBe('unavailable');
+  });
+
+  it.each(FAILURES)('recovers on a retry after %s', async (failure) => {
+    const testApp = await translateWithFailure(failure);
+    testApp.fakes.translator[failure] = false;
+    testApp.app.controllers.translation.retryTranslation();
+    await advanceTime();
+    expect(getTranslation(testApp).status).toBe('ready');
+  });
 
   it('translates when a download succeeds after its timeout', async () => {
     const testApp = await startWithResult();

@@ -5,7 +5,7 @@ export type LyricsTranslation =
   | { status: 'ready'; lines: string[] }
   | {
       status:
-        /** Translation is off, or there are no lyrics. */
+        /** Translation is off, there are no lyrics, the overlay is hidden or the cache is being read. */
         | 'inactive'
         | 'preparing'
         | 'waiting-for-wifi'

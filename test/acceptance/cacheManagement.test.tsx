@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildLibraryItem, openLibrary, pressButton, swipeAndDelete } from '@test/libraryScreen';
+import { buildLibraryItem, openLibrary, swipeAndDelete } from '@test/libraryScreen';
+import { pressControl } from '@test/screenActions';
 
 it('acceptance 10: deleting one entry and then clearing all counts 3, 2, 0 and shows the empty state', async () => {
   await openLibrary({ library: ['One', 'Two', 'Three'].map((title) => buildLibraryItem(title)) });
@@ -8,8 +9,8 @@ it('acceptance 10: deleting one entry and then clearing all counts 3, 2, 0 and s
   await swipeAndDelete('Two');
   expect(screen.getByText('2 songs')).toBeOnTheScreen();
 
-  await pressButton('Clear all');
-  await pressButton('Delete all');
+  await pressControl('Clear all');
+  await pressControl('Delete all');
   expect(screen.getByText('0 songs')).toBeOnTheScreen();
   expect(screen.getByText('No saved lyrics yet')).toBeOnTheScreen();
 });

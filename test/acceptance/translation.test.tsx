@@ -1,19 +1,16 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, within } from '@testing-library/react-native';
 import { startWithLyrics } from '@test/playbackHelpers';
 import { renderApp } from '@test/renderApp';
 import { pressControl } from '@test/screenActions';
 import { advanceTime } from '@test/startTestApp';
+import { withinOverlay } from './overlayActions';
 
 async function renderOverlay() {
   return renderApp(await startWithLyrics({}, { settings: { targetLang: 'es' } }));
 }
 
-function getOverlay() {
-  return within(screen.getByTestId('overlay'));
-}
-
 function expectTranslationUnderEachLine() {
-  const rowTexts = getOverlay()
+  const rowTexts = withinOverlay()
     .getAllByTestId('lyric-line')
     .map((row) =>
       within(row)
@@ -34,19 +31,19 @@ it('acceptance 7: "Preparing translation…" shows, then a translation under eac
   fakes.translator.downloadGate.hold();
 
   await pressControl('Translate');
-  expect(getOverlay().getByText('Preparing translation…')).toBeOnTheScreen();
+  expect(withinOverlay().getByText('Preparing translation…')).toBeOnTheScreen();
 
   fakes.translator.downloadGate.release();
   await advanceTime();
   expectTranslationUnderEachLine();
-  expect(getOverlay().getByText('Translated by Google')).toBeOnTheScreen();
+  expect(withinOverlay().getByText('Translated by Google')).toBeOnTheScreen();
 });
 
 it('acceptance 7: translating a second time works offline', async () => {
   const { fakes } = await renderOverlay();
   await pressControl('Translate');
   await pressControl('Translate');
-  expect(getOverlay().queryByText('[es] First line')).toBeNull();
+  expect(withinOverlay().queryByText('[es] First line')).toBeNull();
 
   act(() => fakes.device.setNetwork('none'));
   await pressControl('Translate');
@@ -58,7 +55,7 @@ it('acceptance 7: a failed download keeps the original lyrics and offers a retry
   const { fakes } = await renderOverlay();
   fakes.translator.isDownloadFailing = true;
   await pressControl('Translate');
-  expect(getOverlay().getByText('First line')).toBeOnTheScreen();
+  expect(withinOverlay().getByText('First line')).toBeOnTheScreen();
 
   fakes.translator.isDownloadFailing = false;
   await pressControl('Translation unavailable. Retry');

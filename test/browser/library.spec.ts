@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, openScenario, test } from './fixtures';
+import { startDrag } from './overlayMeasurements';
 
 function getSongRow(page: Page, title: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${title},`) });
@@ -10,12 +11,7 @@ function getDeleteButton(page: Page, title: string): Locator {
 }
 
 async function swipeRow(page: Page, title: string, distance: number): Promise<void> {
-  const box = await getSongRow(page, title).boundingBox();
-  if (box === null) throw new Error(`The row "${title}" is not visible.`);
-  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-  await page.mouse.move(x, y);
-  await page.mouse.down();
-  await page.mouse.move(x + distance, y, { steps: 12 });
+  await startDrag(getSongRow(page, title), { x: distance });
   await page.mouse.up();
 }
 

@@ -1,12 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 import { openPreview, waitForPreview } from '../../scripts/previewPage';
 import { expect, openScenario, test } from './fixtures';
+import { getActiveRow, startDrag } from './overlayMeasurements';
 
 const SCREEN = { width: 390, bottomInsetEdge: 820 };
-
-function getActiveLine(overlay: Locator) {
-  return overlay.locator('[data-testid=lyric-line][aria-selected=true]');
-}
 
 async function seekPlayer(page: Page, positionMs: number) {
   await page.getByRole('slider', { name: 'Player position' }).fill(String(positionMs));
@@ -19,17 +16,13 @@ async function openOverlayOverPlayer(page: Page) {
   await page.getByRole('button', { name: 'Switch apps' }).click();
   await page.getByRole('button', { name: 'Pause' }).click();
   await seekPlayer(page, 91_000);
-  await expect(getActiveLine(page.getByTestId('overlay'))).toHaveText(
+  await expect(getActiveRow(page.getByTestId('overlay'))).toHaveText(
     'Little lights go drifting by',
   );
 }
 
 async function dragBy(page: Page, handle: Locator, deltaX: number, deltaY: number) {
-  const box = (await handle.boundingBox())!;
-  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
-  await page.mouse.move(x, y);
-  await page.mouse.down();
-  await page.mouse.move(x + deltaX, y + deltaY, { steps: 5 });
+  await startDrag(handle, { x: deltaX, y: deltaY });
   await page.mouse.up();
 }
 
@@ -49,11 +42,11 @@ test('opens on Home with a song playing and no overlay', async ({ page, activity
 test('the overlay advances with the demo player', async ({ page, overlay }) => {
   await openOverlayOverPlayer(page);
   await seekPlayer(page, 181_000);
-  await expect(getActiveLine(overlay)).toHaveText('Little lights go drifting by');
+  await expect(getActiveRow(overlay)).toHaveText('Little lights go drifting by');
 
   await page.getByRole('button', { name: 'Play', exact: true }).click();
 
-  await expect(getActiveLine(overlay)).toHaveText('Going home, going home');
+  await expect(getActiveRow(overlay)).toHaveText('Going home, going home');
 });
 
 test('the overlay follows a song change', async ({ page, overlay }) => {
@@ -71,7 +64,7 @@ test('a tap on a line seeks the demo player', async ({ page, overlay }) => {
   await overlay.getByText('Climbs into the sky').first().click();
 
   await expect(page.getByRole('slider', { name: 'Player position' })).toHaveValue('98000');
-  await expect(getActiveLine(overlay)).toHaveText('Climbs into the sky');
+  await expect(getActiveRow(overlay)).toHaveText('Climbs into the sky');
 });
 
 test('an offset moves the highlight', async ({ page, overlay }) => {
@@ -81,7 +74,7 @@ test('an offset moves the highlight', async ({ page, overlay }) => {
   await overlay.getByRole('button', { name: 'Timing' }).click();
   await overlay.getByRole('button', { name: '+500 ms' }).click();
 
-  await expect(getActiveLine(overlay)).toHaveText('Every word we do not need');
+  await expect(getActiveRow(overlay)).toHaveText('Every word we do not need');
 });
 
 test('a reload keeps the offset', async ({ page, overlay }) => {

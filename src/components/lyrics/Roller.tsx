@@ -12,7 +12,7 @@ import { useRollerLayout } from './useRollerLayout';
 import { useRollerPosition } from './useRollerPosition';
 
 const ACTIVE_FONT_SCALE = 4 / 3;
-/** Leaves room for the BrowseMarker beside the widest row. */
+/** Leaves width for the BrowseMarker beside the widest row. */
 const BROWSING_ZOOM = 0.76;
 
 /** The focused roller: the active row large and centred, with two rows on each side. */

@@ -16,7 +16,7 @@ interface SliderRowProps {
   valueText: string;
   range: { min: number; max: number };
   step: number;
-  /** Adds a button that commits this value, where a drag can hardly hit it. */
+  /** Adds a button that commits this value, for a `range` whose steps are too narrow to drag to. */
   resetValue?: number;
   /** Called for each step of a drag. */
   onPreview: (value: number) => void;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Bloom } from '@/components/ui/Bloom';
+import { RadialBackdrop } from '@/components/ui/RadialBackdrop';
 import { Card } from '@/components/ui/Card';
 import { StateView } from '@/components/ui/StateView';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -23,7 +23,7 @@ export function NowPlayingCard(): ReactElement {
   if (nowPlaying.kind !== 'track') {
     return (
       <Card style={styles.card}>
-        <Bloom variant="top" />
+        <RadialBackdrop variant="top" />
         {notice && <StateView {...notice} />}
       </Card>
     );

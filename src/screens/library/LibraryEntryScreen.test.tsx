@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import type { LyricsEntry } from '@/core/model';
 import { buildResult, buildTrack } from '@test/builders';
-import { buildLibraryItem, listSongTitles, openLibrary, pressButton } from '@test/libraryScreen';
+import { buildLibraryItem, listSongTitles, openLibrary } from '@test/libraryScreen';
+import { pressControl } from '@test/screenActions';
 import type { TestAppOptions } from '@test/startTestApp';
 
 const CORRECTED_RESULT = buildResult({ lines: [{ timeMs: 5000, text: 'Corrected line' }] });
@@ -9,7 +10,7 @@ const CORRECTED_RESULT = buildResult({ lines: [{ timeMs: 5000, text: 'Corrected 
 async function openEntry(fields: Partial<LyricsEntry> = {}, options: TestAppOptions = {}) {
   const library = [buildLibraryItem('Song', fields), buildLibraryItem('Other')];
   const testApp = await openLibrary({ library, results: [CORRECTED_RESULT], ...options });
-  await pressButton(/^Song,/);
+  await pressControl(/^Song,/);
   return testApp;
 }
 
@@ -26,7 +27,7 @@ it('shows plain lyrics line by line', async () => {
   expect(screen.getAllByText(/^(One|Two)$/)).toHaveLength(2);
 });
 
-it('mounts only the first of 2,000 lines', async () => {
+it('mounts only the first 24 of 2,000 lines', async () => {
   const lines = Array.from({ length: 2000 }, (_, index) => ({ index, timeMs: index, text: 'La' }));
 
   await openEntry({ lines });
@@ -37,8 +38,8 @@ it('mounts only the first of 2,000 lines', async () => {
 it('returns to a Library without the entry after Delete', async () => {
   await openEntry();
 
-  await pressButton('Delete');
-  await pressButton('Delete lyrics');
+  await pressControl('Delete');
+  await pressControl('Delete lyrics');
 
   expect(listSongTitles()).toEqual(['Other']);
 });
@@ -50,8 +51,8 @@ it('offers to delete an entry whose lyrics are corrupt', async () => {
   );
   expect(screen.getByText("Couldn't open these lyrics")).toBeOnTheScreen();
 
-  await pressButton('Delete');
-  await pressButton('Delete lyrics');
+  await pressControl('Delete');
+  await pressControl('Delete lyrics');
 
   expect(listSongTitles()).toEqual(['Other']);
 });
@@ -60,7 +61,7 @@ describe('Refresh', () => {
   it('shows the current lyrics of the source', async () => {
     await openEntry();
 
-    await pressButton('Refresh');
+    await pressControl('Refresh');
 
     expect(screen.getByText('Corrected line')).toBeOnTheScreen();
     expect(screen.getByRole('alert')).toHaveTextContent('Lyrics updated');
@@ -69,7 +70,7 @@ describe('Refresh', () => {
   it('keeps the lyrics on screen when it fails', async () => {
     await openEntry({}, { network: 'none' });
 
-    await pressButton('Refresh');
+    await pressControl('Refresh');
 
     expect(screen.getByText('First line')).toBeOnTheScreen();
     expect(screen.getByRole('alert')).toHaveTextContent(

@@ -1,4 +1,3 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { StateView } from '@/components/ui/StateView';
 import { useApp } from '@/hooks/useApp';
-import type { ScreenParams } from '@/stores/navigationStore';
+import type { ScreenProps } from '@/navigation/screenProps';
 import { EntryHeader, EntryHeaderSkeleton } from './EntryHeader';
 import { EntryLines, EntryLinesSkeleton } from './EntryLines';
 import { useStoredEntry } from './useStoredEntry';
@@ -15,14 +14,14 @@ import { useStoredEntry } from './useStoredEntry';
 export function LibraryEntryScreen({
   navigation,
   route,
-}: NativeStackScreenProps<ScreenParams, 'LibraryEntry'>): ReactElement {
+}: ScreenProps<'LibraryEntry'>): ReactElement {
   const { trackId } = route.params;
   const { library } = useApp().controllers;
   const { storedEntry, setStoredEntry, reloadEntry } = useStoredEntry(trackId);
   const [isConfirming, setIsConfirming] = useState(false);
   const isManualMatch = storedEntry.status === 'loaded' && storedEntry.entry.manualMatch;
 
-  function confirmDeletion(): void {
+  function openDeleteConfirmation(): void {
     setIsConfirming(true);
   }
 
@@ -51,7 +50,7 @@ export function LibraryEntryScreen({
             detail="The saved copy may be damaged. Cueline looks the song up again when you next play it."
             actions={[
               { label: 'Retry', onPress: reloadEntry },
-              { label: 'Delete', onPress: confirmDeletion },
+              { label: 'Delete', onPress: openDeleteConfirmation },
             ]}
           />
         </ScreenScrollView>
@@ -66,7 +65,7 @@ export function LibraryEntryScreen({
               onRefreshed={(entry) => {
                 setStoredEntry({ ...storedEntry, entry });
               }}
-              onDelete={confirmDeletion}
+              onDelete={openDeleteConfirmation}
             />
           }
         />

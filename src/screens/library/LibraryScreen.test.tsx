@@ -4,9 +4,9 @@ import {
   getSongRow,
   listSongTitles,
   openLibrary,
-  pressButton,
   swipeAndDelete,
 } from '@test/libraryScreen';
+import { pressControl } from '@test/screenActions';
 import { advanceTime } from '@test/startTestApp';
 
 const library = [
@@ -71,7 +71,7 @@ describe('the list', () => {
     expect(listSongTitles()).toEqual(ALL_TITLES);
   });
 
-  it('loads on Try again after storage could not be read', async () => {
+  it('loads on Retry after storage could not be read', async () => {
     const { fakes } = await openLibrary({
       library,
       prepare: ({ cacheStorage }) => void (cacheStorage.isReadFailing = true),
@@ -79,7 +79,7 @@ describe('the list', () => {
     expect(screen.getByText("Couldn't open your library")).toBeOnTheScreen();
     fakes.cacheStorage.isReadFailing = false;
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(listSongTitles()).toEqual(ALL_TITLES);
   });
@@ -102,7 +102,7 @@ describe('search', () => {
     await typeQuery('volcano');
     expect(screen.getByText('No matching songs')).toBeOnTheScreen();
 
-    await pressButton('Show all songs');
+    await pressControl('Show all songs');
 
     expect(listSongTitles()).toEqual(ALL_TITLES);
   });
@@ -150,16 +150,16 @@ describe('Clear all', () => {
   it('says how many songs were picked by hand', async () => {
     await openLibrary({ library });
 
-    await pressButton('Clear all');
+    await pressControl('Clear all');
 
     expect(screen.getByText(/of 3 songs\. You picked 1 by hand/)).toBeOnTheScreen();
   });
 
   it('deletes nothing on Cancel', async () => {
     await openLibrary({ library });
-    await pressButton('Clear all');
+    await pressControl('Clear all');
 
-    await pressButton('Cancel');
+    await pressControl('Cancel');
 
     expect(listSongTitles()).toEqual(ALL_TITLES);
   });
@@ -167,9 +167,9 @@ describe('Clear all', () => {
   it('keeps the songs and says so when storage fails', async () => {
     const { fakes } = await openLibrary({ library });
     fakes.cacheStorage.isWriteFailing = true;
-    await pressButton('Clear all');
+    await pressControl('Clear all');
 
-    await pressButton('Delete all');
+    await pressControl('Delete all');
 
     expect(screen.getByRole('alert')).toHaveTextContent("Couldn't clear the library. Try again.");
     expect(listSongTitles()).toEqual(ALL_TITLES);

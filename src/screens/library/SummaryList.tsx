@@ -19,7 +19,7 @@ const INITIAL_ROW_COUNT = 11;
 /** In viewport heights. Each mounted row holds two gesture handlers. */
 const RENDER_WINDOW_SIZE = 7;
 const SKELETON_ROW_COUNT = 6;
-/** In a shorter window, the usage card and the keyboard would leave no room for search results. */
+/** In a shorter window, the usage card and the keyboard would leave no height for search results. */
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
 function ListSkeleton(): ReactElement {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RollerPreview } from '@/components/lyrics/RollerPreview';
 import { AdaptiveColumns } from '@/components/ui/AdaptiveColumns';
 import { AppText } from '@/components/ui/AppText';
-import { Bloom } from '@/components/ui/Bloom';
+import { RadialBackdrop } from '@/components/ui/RadialBackdrop';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useApp } from '@/hooks/useApp';
@@ -47,7 +47,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
         first={
           <>
             <View aria-hidden style={styles.preview}>
-              <Bloom variant="center" />
+              <RadialBackdrop variant="center" />
               <View style={StyleSheet.absoluteFill}>
                 <RollerPreview texts={PREVIEW_TEXTS} />
               </View>

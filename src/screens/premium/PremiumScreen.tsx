@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RollerPreview } from '@/components/lyrics/RollerPreview';
-import { Bloom } from '@/components/ui/Bloom';
+import { RadialBackdrop } from '@/components/ui/RadialBackdrop';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { useScreenContentStyle } from '@/components/ui/useScreenContentStyle';
@@ -25,7 +25,7 @@ const PREVIEW_TEXTS = [
 function PreviewCard(): ReactElement {
   return (
     <Card accessible role="img" aria-label="Preview of the roller" style={styles.preview}>
-      <Bloom variant="corners" />
+      <RadialBackdrop variant="corners" />
       <RollerPreview texts={PREVIEW_TEXTS} />
     </Card>
   );
@@ -53,7 +53,7 @@ function StackedLayout(): ReactElement {
   );
 }
 
-/** For a phone in landscape, which has no room for the feature list. */
+/** For a phone in landscape, which lacks the height for the feature list. */
 function SideBySideLayout(): ReactElement {
   const contentStyle = useScreenContentStyle();
   return (

@@ -2,7 +2,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Bloom } from '@/components/ui/Bloom';
+import { RadialBackdrop } from '@/components/ui/RadialBackdrop';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -37,7 +37,7 @@ export function PrivacyScreen(): ReactElement {
     <Screen title="Privacy">
       <ScreenScrollView>
         <Card style={styles.summary}>
-          <Bloom variant="top" />
+          <RadialBackdrop variant="top" />
           <StateView
             icon={ShieldCheck}
             title="No account, no ads"

@@ -8,7 +8,7 @@ import { formatDuration } from '@/core/formatDuration';
 import type { LyricsResult } from '@/core/model';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
-import { CandidateFacts } from './CandidateFacts';
+import { CandidateMetadata } from './CandidateMetadata';
 import { describeDurationDifference, getFirstLine } from './describeCandidate';
 
 interface CandidateRowProps {
@@ -61,7 +61,7 @@ export const CandidateRow = memo(function CandidateRow({
           <AppText variant="bodyStrong" numberOfLines={2} style={styles.line}>
             {title}
           </AppText>
-          <CandidateFacts artist={artist} duration={duration} difference={difference} />
+          <CandidateMetadata artist={artist} duration={duration} difference={difference} />
           <AppText
             variant="detail"
             color="textSecondary"

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { buildEntry, buildResult, buildSession, buildTrack } from '@test/builders';
 import { renderApp } from '@test/renderApp';
+import { pressControl } from '@test/screenActions';
 import { advanceTime, startTestApp } from '@test/startTestApp';
 
 const TRACK = buildTrack();
@@ -22,20 +23,15 @@ async function openSearch({ params = {}, ...options } = {}) {
   return testApp;
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 async function submitNames(title, artist) {
   fireEvent.changeText(screen.getByLabelText('Title'), title);
   fireEvent.changeText(screen.getByLabelText('Artist'), artist);
-  await pressButton('Search');
+  await pressControl('Search');
 }
 
 const failNextRequest = (failure) => (fakes) =>
   void fakes.lyricsProvider.nextFailures.push(failure);
-const offerFile = (file) => (fakes) => void (fakes.filePicker.file = file);
+const setPickedFile = (file) => (fakes) => void (fakes.filePicker.file = file);
 
 describe('searching', () => {
   it('fills the form with the normalized names', async () => {
@@ -100,7 +96,7 @@ describe('states', () => {
 
   it('searches again on Retry', async () => {
     await openSearch({ prepare: failNextRequest('server-error') });
-    await pressButton('Retry');
+    await pressControl('Retry');
     expect(screen.getByText('1 result')).toBeOnTheScreen();
   });
 
@@ -120,9 +116,9 @@ describe('states', () => {
 
   it('has results on return from setting a source', async () => {
     const { app } = await openSearch({ settings: { lyricsBaseUrl: '' } });
-    await pressButton('Set a source');
+    await pressControl('Set a source');
     act(() => void app.controllers.lyricsSource.saveAddress('lyrics.example.org'));
-    await pressButton('Back');
+    await pressControl('Back');
     expect(screen.getByText('1 result')).toBeOnTheScreen();
   });
 });
@@ -130,21 +126,21 @@ describe('states', () => {
 describe('choosing a result', () => {
   it('returns to Home', async () => {
     const { app } = await openSearch();
-    await pressButton(/^Song \(Live\)/);
+    await pressControl(/^Song \(Live\)/);
     expect(app.stores.navigation.getState().currentScreen).toBe('Home');
   });
 
   it('shows the choice in the overlay', async () => {
     const { app } = await openSearch();
     act(() => app.controllers.overlay.showOverlay());
-    await pressButton(/^Song \(Live\)/);
+    await pressControl(/^Song \(Live\)/);
     expect(within(screen.getByTestId('overlay')).getByText('Live opening line')).toBeOnTheScreen();
   });
 
   it('stores the choice for the searched track after the song has changed', async () => {
     const { app, fakes } = await openSearch();
     act(() => fakes.mediaSessions.putSession(buildSession({ title: 'Next', durationMs: 99_000 })));
-    await pressButton(/^Song \(Live\)/);
+    await pressControl(/^Song \(Live\)/);
     expect((await app.controllers.library.readEntry(TRACK.id)).origin.resultId).toBe('live');
     expect(app.stores.lyrics.getState().lookup.status).not.toBe('found');
   });
@@ -152,35 +148,35 @@ describe('choosing a result', () => {
   it('reports a failed write instead of success', async () => {
     const { fakes } = await openSearch();
     jest.spyOn(fakes.cacheStorage, 'setMany').mockRejectedValue(new Error('The disk is full.'));
-    await pressButton(/^Song \(Live\)/);
+    await pressControl(/^Song \(Live\)/);
     expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't save/);
   });
 });
 
 describe('using a file', () => {
   it('shows the lyrics of the picked file on Home', async () => {
-    await openSearch({ prepare: offerFile(LYRICS_FILE) });
-    await pressButton('Use a lyrics file');
+    await openSearch({ prepare: setPickedFile(LYRICS_FILE) });
+    await pressControl('Use a lyrics file');
     expect(screen.getByText('Line from the file')).toBeOnTheScreen();
   });
 
   it('names the cause of a rejected file', async () => {
-    await openSearch({ prepare: offerFile({ name: 'song.lrc', text: 'Caf\ufffd' }) });
-    await pressButton('Use a lyrics file');
+    await openSearch({ prepare: setPickedFile({ name: 'song.lrc', text: 'Caf\ufffd' }) });
+    await pressControl('Use a lyrics file');
     expect(screen.getByRole('alert')).toHaveTextContent(/Save it as UTF-8/);
   });
 
   it('accepts another file after a rejected one', async () => {
-    const { fakes } = await openSearch({ prepare: offerFile({ name: 'song.lrc', text: '' }) });
-    await pressButton('Use a lyrics file');
+    const { fakes } = await openSearch({ prepare: setPickedFile({ name: 'song.lrc', text: '' }) });
+    await pressControl('Use a lyrics file');
     fakes.filePicker.file = LYRICS_FILE;
-    await pressButton('Pick another file');
+    await pressControl('Pick another file');
     expect(screen.getByText('Line from the file')).toBeOnTheScreen();
   });
 
   it('stays on the screen when the picker is cancelled', async () => {
     await openSearch();
-    await pressButton('Use a lyrics file');
+    await pressControl('Use a lyrics file');
     expect(screen.getByRole('heading', { name: 'Find lyrics' })).toBeOnTheScreen();
   });
 

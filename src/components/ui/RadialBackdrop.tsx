@@ -4,13 +4,13 @@ import Svg, { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
 import { useTheme } from '@/theme/useTheme';
 
 /** An ellipse that fades out from its centre. Lengths are percentages of the parent's size. */
-interface Glow {
+interface GradientEllipse {
   color: string;
   opacity: { dark: number; light: number };
   ellipse: { cx: number; cy: number; rx: number; ry: number };
 }
 
-const GLOWS = {
+const GRADIENTS_BY_VARIANT = {
   /** Amber, behind centred lyrics. */
   center: [
     {
@@ -40,22 +40,26 @@ const GLOWS = {
       ellipse: { cx: 100, cy: 35, rx: 80, ry: 85 },
     },
   ],
-} satisfies Record<string, Glow[]>;
+} satisfies Record<string, GradientEllipse[]>;
 
 /** A soft backdrop that fills its parent. */
-export function Bloom({ variant }: { variant: keyof typeof GLOWS }): ReactElement {
+export function RadialBackdrop({
+  variant,
+}: {
+  variant: keyof typeof GRADIENTS_BY_VARIANT;
+}): ReactElement {
   const { isDark } = useTheme();
   const idPrefix = useId();
-  const glows = GLOWS[variant].map((glow, index) => ({
-    ...glow,
+  const gradients = GRADIENTS_BY_VARIANT[variant].map((gradient, index) => ({
+    ...gradient,
     id: `${idPrefix}${index}`,
-    peakOpacity: isDark ? glow.opacity.dark : glow.opacity.light,
+    peakOpacity: isDark ? gradient.opacity.dark : gradient.opacity.light,
   }));
   return (
     <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
-          {glows.map(({ id, color, peakOpacity }) => (
+          {gradients.map(({ id, color, peakOpacity }) => (
             <RadialGradient key={id} id={id}>
               <Stop offset={0} stopColor={color} stopOpacity={peakOpacity} />
               <Stop offset={0.45} stopColor={color} stopOpacity={peakOpacity * 0.55} />
@@ -64,7 +68,7 @@ export function Bloom({ variant }: { variant: keyof typeof GLOWS }): ReactElemen
             </RadialGradient>
           ))}
         </Defs>
-        {glows.map(({ id, ellipse }) => (
+        {gradients.map(({ id, ellipse }) => (
           <Ellipse key={id} {...ellipse} fill={`url(#${id})`} />
         ))}
       </Svg>

@@ -3,21 +3,21 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import type { DurationDifference } from './describeCandidate';
 
-/** In a narrower window, at the default font scale, one line would leave no room for the artist. */
+/** In a narrower window, at the default font scale, one line would leave no width for the artist. */
 const MIN_SINGLE_LINE_WIDTH = 380;
 
-interface CandidateFactsProps {
+interface CandidateMetadataProps {
   artist: string;
   duration: string;
   difference: DurationDifference | null;
 }
 
 /** The artist, which is truncated when it does not fit, and the duration, which never is. */
-export function CandidateFacts({
+export function CandidateMetadata({
   artist,
   duration,
   difference,
-}: CandidateFactsProps): ReactElement {
+}: CandidateMetadataProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isSingleLine = artist !== '' && width / fontScale >= MIN_SINGLE_LINE_WIDTH;
   return (
