@@ -18,6 +18,8 @@ import { useSummarySearch } from './useSummarySearch';
 const INITIAL_ROW_COUNT = 11;
 /** In viewport heights. Each mounted row holds two gesture handlers. */
 const RENDER_WINDOW_SIZE = 7;
+/** New results replace every mounted row in one render. */
+const SEARCH_RENDER_WINDOW_SIZE = 2;
 const SKELETON_ROW_COUNT = 6;
 /** In a shorter window, the usage card and the keyboard would leave no height for search results. */
 const MIN_TALL_WINDOW_HEIGHT = 700;
@@ -66,7 +68,7 @@ export function SummaryList({ library }: { library: LibraryStoreState }): ReactE
       data={matches}
       keyExtractor={({ track }) => track.id}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={RENDER_WINDOW_SIZE}
+      windowSize={query === '' ? RENDER_WINDOW_SIZE : SEARCH_RENDER_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={contentStyle}
