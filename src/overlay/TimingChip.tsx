@@ -32,7 +32,11 @@ export function TimingChip({ onPress }: { onPress: () => void }): ReactElement {
       style={({ pressed }) => [styles.target, pressed && { opacity: opacities.pressed }]}
     >
       <View
-        style={[styles.chip, { backgroundColor: hasOffset ? colors.accentContainer : neutralFill }]}
+        style={[
+          styles.chip,
+          hasBacking && styles.backedChip,
+          { backgroundColor: hasOffset ? colors.accentContainer : neutralFill },
+        ]}
       >
         <Timer size={14} color={colors[contentColor]} />
         <AppText
@@ -57,5 +61,11 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingRight: 10,
     borderRadius: radii.pill,
+  },
+  // As high as the backing of the control groups beside it.
+  backedChip: {
+    height: sizes.overlayTouchTarget - 2 * spacing.xxs,
+    paddingLeft: 10,
+    paddingRight: spacing.s,
   },
 });
