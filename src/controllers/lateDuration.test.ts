@@ -110,8 +110,14 @@ describe('the entry stored without a duration', () => {
   });
 
   it('stays when it is a manual match', async () => {
-    const testApp = await startWithProvisionalEntry();
+    const library = [{ track: buildTrack(), entry: buildEntry({ manualMatch: true }) }];
+    const testApp = await startWithProvisionalEntry({ library });
     await chooseResult(testApp);
     expect(await listStoredDurations(testApp, 201_000)).toContain(null);
+  });
+
+  it('is the only kind that a new duration deletes', async () => {
+    const testApp = await startWithLyrics();
+    expect(await listStoredDurations(testApp, 202_000)).toEqual([202_000, 201_000]);
   });
 });

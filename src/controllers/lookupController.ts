@@ -32,7 +32,7 @@ export function createLookupController(options: Options): LookupController {
     return null;
   }
 
-  // It would list the song twice, and offline it could show lyrics that the duration rules out.
+  // That entry would list the song twice, and offline show lyrics that the duration rules out.
   function deleteProvisionalEntry(resolvedTrack: Track): void {
     if (resolvedTrack !== currentTrack || provisionalTrackId === null) return;
     cache.deleteEntry(provisionalTrackId).catch(reportCacheFailure);

@@ -36,9 +36,14 @@ export function createOffsetController({ stores, preferences, toast }: Options):
   }
 
   async function saveOffset(track: Track): Promise<void> {
+    const previousTrack = adjustedTrack;
     adjustedTrack = track;
     try {
       await preferences.writeTrackOffset(track, stores.sync.getState().trackOffsetMs);
+      // An offset left under the id without a duration would be stale at the start of the next play.
+      if (previousTrack?.durationMs === null && previousTrack.id !== track.id) {
+        await preferences.writeTrackOffset(previousTrack, 0);
+      }
     } catch {
       toast.showToast("Couldn't save the timing for this song.", 'overlay');
     }
