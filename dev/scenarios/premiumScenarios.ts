@@ -18,7 +18,6 @@ function createPurchaseScenario(outcome: BillingOutcome, expectedText: string): 
 }
 
 export const scenarios: Scenarios = {
-  'premium-with-overlay': { screen: 'Premium', overlay: 'expanded' },
   premium: { screen: 'Premium' },
   'premium-from-overlay': {
     overlay: 'expanded',

@@ -8,10 +8,10 @@ async function showOverlay(app) {
   await advanceTime();
 }
 
-it('opens centred at 360 by 360 dp, 64 dp from the top', async () => {
+it('opens centred at 360 by 360 dp, 66 dp from the top', async () => {
   const { fakes } = await startWithOverlay();
   const { bounds } = fakes.overlayWindow.store.getState();
-  expect(bounds).toEqual({ x: null, y: 64, width: 360, height: 360 });
+  expect(bounds).toEqual({ x: null, y: 66, width: 360, height: 360 });
 });
 
 it('opens at the saved bounds after a restart', async () => {

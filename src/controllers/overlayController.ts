@@ -50,6 +50,8 @@ export function createOverlayController(options: Options): OverlayController {
 
   function setDocked(isDocked: boolean): void {
     if (getState() === 'hidden' || stores.overlay.getState().isDocked === isDocked) return;
+    // The docked pill must take the tap that expands it.
+    unlockOverlay();
     overlayWindow.setDocked(isDocked);
     stores.overlay.setState({ isDocked });
   }

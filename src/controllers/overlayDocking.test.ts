@@ -63,3 +63,29 @@ it('leaves a minimized overlay minimized after undocking', async () => {
   testApp.app.controllers.navigation.setCurrentScreen('Home');
   expect(getWindow(testApp)).toMatchObject({ isDocked: false, isMinimized: true });
 });
+
+it.each([
+  ['requests the open screen', ({ navigation }) => navigation.openScreen({ name: 'Premium' })],
+  ['minimizes it', ({ overlay }) => overlay.minimizeOverlay()],
+])('docks an expanded overlay again when the user %s', async (_, runCommand) => {
+  const testApp = await visitScreens('Premium');
+  testApp.app.controllers.overlay.expandOverlay();
+  runCommand(testApp.app.controllers);
+  expect(getWindow(testApp).isDocked).toBe(true);
+});
+
+it('docks an overlay that was expanded over the file picker when the Activity returns', async () => {
+  const testApp = await visitScreens('Search');
+  testApp.app.stores.navigation.setState({ isFilePickerOpen: true });
+  testApp.fakes.device.setState({ isActivityVisible: false });
+  testApp.app.controllers.overlay.expandOverlay();
+  testApp.fakes.device.setState({ isActivityVisible: true });
+  expect(getWindow(testApp).isDocked).toBe(true);
+});
+
+it('unlocks the overlay to dock it', async () => {
+  const testApp = await visitScreens('Home');
+  testApp.app.controllers.overlay.lockOverlay();
+  testApp.app.controllers.navigation.setCurrentScreen('Library');
+  expect(getWindow(testApp)).toMatchObject({ isDocked: true, isLocked: false });
+});

@@ -39,7 +39,7 @@ export function createDefaultSettings(
     autoShow: false,
     overlayX: null,
     // Level with Home's card, whose status row then stays visible below the window.
-    overlayY: 64,
+    overlayY: 66,
     overlayW: 360,
     overlayH: 360,
     isWifiRequiredForDownload: false,

@@ -8,12 +8,12 @@ import { OVERLAY_PILL_HEIGHT } from '@/core/overlayWindowMetrics';
 import { computeLineHeight } from '@/core/textScript';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useLyricsView, type LyricsView } from '@/hooks/useLyricsView';
 import { DRAG_HANDLE_ID } from '@/services/dependencies/overlayWindow';
 import { selectTrack } from '@/stores/playbackStore';
 import { opacities, spacing, typography } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { MAX_FONT_SCALE } from './overlayMetrics';
-import { useLyricsView, type LyricsView } from '@/hooks/useLyricsView';
 
 /** Returns the first part of the active line, or an empty string when nothing is being sung. */
 function getActiveText(content: LyricsView, activeLineIndex: number): string {

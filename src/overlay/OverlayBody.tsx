@@ -10,11 +10,11 @@ import { getLyricsTexts } from '@/core/lyricsEntry';
 import type { LyricLine } from '@/core/model';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
+import type { LyricsView } from '@/hooks/useLyricsView';
 import { selectTrack } from '@/stores/playbackStore';
 import { LyricsSkeleton } from './LyricsSkeleton';
 import { OverlayMessage } from './OverlayMessage';
 import { useHasBacking } from './useHasBacking';
-import type { LyricsView } from '@/hooks/useLyricsView';
 
 interface SyncedBodyProps extends LyricsAppearance {
   lines: readonly LyricLine[];

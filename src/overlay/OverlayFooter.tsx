@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { useApp } from '@/hooks/useApp';
+import type { LyricsView } from '@/hooks/useLyricsView';
 import { RESIZE_HANDLE_ID } from '@/services/dependencies/overlayWindow';
 import { sizes } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -11,7 +12,6 @@ import { ControlGroup } from './ControlGroup';
 import { FooterStatus } from './FooterStatus';
 import { BAR_HEIGHT } from './overlayMetrics';
 import { TimingChip } from './TimingChip';
-import type { LyricsView } from '@/hooks/useLyricsView';
 
 interface OverlayFooterProps {
   content: LyricsView;

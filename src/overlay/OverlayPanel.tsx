@@ -3,13 +3,13 @@ import { LyricsPanel } from '@/components/lyrics/LyricsPanel';
 import { useIsRollerMode } from '@/components/lyrics/useIsRollerMode';
 import { Toast } from '@/components/ui/Toast';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useLyricsView } from '@/hooks/useLyricsView';
 import { spacing } from '@/theme/tokens';
 import { OffsetSheet } from './OffsetSheet';
 import { OverlayBody } from './OverlayBody';
 import { OverlayFooter } from './OverlayFooter';
 import { OverlayHeader } from './OverlayHeader';
 import { BAR_HEIGHT, OFFSET_SHEET_HEIGHT } from './overlayMetrics';
-import { useLyricsView } from '@/hooks/useLyricsView';
 import { usePanelTransparency } from './usePanelTransparency';
 
 const LOCKED_INSET = spacing.s;

@@ -10,7 +10,7 @@ test('moves the window by its header', async ({ page, overlay }) => {
   await openScenario(page, 'list');
   await startDrag(overlay.getByRole('heading'), { y: 150 });
   await page.mouse.up();
-  expect(await readSettings(page)).toMatchObject({ overlayY: 214 });
+  expect(await readSettings(page)).toMatchObject({ overlayY: 216 });
 });
 
 test('moves the minimized pill without expanding it', async ({ page, overlay }) => {

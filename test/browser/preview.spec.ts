@@ -95,7 +95,7 @@ test('a scenario ignores the saved data', async ({ page, overlay }) => {
   await openScenario(page, 'default');
   await page.getByRole('switch', { name: 'Floating lyrics' }).click();
 
-  expect(await overlay.boundingBox()).toMatchObject({ y: 104 });
+  expect(await overlay.boundingBox()).toMatchObject({ y: 106 });
 });
 
 test('a dragged window stays inside the system bars', async ({ page, overlay }) => {

@@ -17,7 +17,7 @@ import { RowButton } from './RowButton';
 
 const TRANSLATION_SCALE = 0.62;
 const BACKING_OUTSET = 4;
-// A line of text is lower than a touch target, so the gaps around it take touches too.
+// A line's height is below the minimum touch target, so the gaps around it take touches too.
 const ROW_HIT_SLOP = { top: 12, bottom: 12 };
 const TEXT_HIT_SLOP = { ...ROW_HIT_SLOP, left: 24, right: 24 };
 /** Keeps a line that has just ended from outshining the next one while it leaves the centre. */

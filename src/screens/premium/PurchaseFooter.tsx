@@ -42,17 +42,14 @@ function RestoreButton(): ReactElement {
 }
 
 function ShowRollerButton(): ReactElement {
-  const { entitlement, overlay } = useApp().controllers;
-  const navigation = useNavigation();
+  const { entitlement, navigation, overlay } = useApp().controllers;
   const canShowOverlay = useAppStore('permissions', hasAllPermissions);
 
   function showRoller(): void {
     entitlement.chooseMode('roller');
-    if (!canShowOverlay) {
-      navigation.navigate('Onboarding');
-      return;
-    }
-    navigation.goBack();
+    // On any other screen than Home, the overlay would dock.
+    navigation.openScreen({ name: canShowOverlay ? 'Home' : 'Onboarding' });
+    if (!canShowOverlay) return;
     overlay.showOverlay();
     overlay.expandOverlay();
   }

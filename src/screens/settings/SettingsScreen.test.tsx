@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { startWithLyrics } from '@test/playbackHelpers';
 import { renderApp } from '@test/renderApp';
 import { dragSlider, pressControl, releaseSlider, stepSlider } from '@test/screenActions';
@@ -93,8 +93,8 @@ it('shows the version of the build', async () => {
 });
 
 describe('with the overlay open', () => {
-  async function renderSettingsWithOverlay() {
-    const testApp = await renderApp(await startWithLyrics());
+  async function renderSettingsWithOverlay(settings = {}) {
+    const testApp = await renderApp(await startWithLyrics({}, { settings }));
     await pressControl(/^Settings/);
     return testApp;
   }
@@ -103,6 +103,30 @@ describe('with the overlay open', () => {
     await renderSettingsWithOverlay();
 
     expect(screen.queryByTestId('overlay-preview', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('docks an overlay that leaves no height for the controls', async () => {
+    const { fakes } = await renderSettingsWithOverlay({ overlayH: 2000 });
+
+    expect(fakes.overlayWindow.store.getState().isDocked).toBe(true);
+  });
+
+  it('docks an overlay that appears later', async () => {
+    const { app, fakes } = await renderSettings();
+
+    await act(async () => app.controllers.overlay.showOverlay());
+
+    expect(fakes.overlayWindow.store.getState().isDocked).toBe(true);
+  });
+
+  it('docks an expanded overlay when the address field gets the focus again', async () => {
+    const { fakes } = await renderSettingsWithOverlay();
+    fireEvent(screen.getByLabelText('Address'), 'focus');
+    await pressControl(/^Expand/);
+
+    fireEvent(screen.getByLabelText('Address'), 'focus');
+
+    expect(fakes.overlayWindow.store.getState().isDocked).toBe(true);
   });
 
   it('docks the overlay when the address field gets the focus', async () => {

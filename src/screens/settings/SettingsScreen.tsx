@@ -1,9 +1,7 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { useApp } from '@/hooks/useApp';
-import { useAppStore } from '@/hooks/useAppStore';
 import type { ScreenProps } from '@/navigation/screenProps';
 import { spacing } from '@/theme/tokens';
 import { AboutSection } from './AboutSection';
@@ -12,19 +10,13 @@ import { AppearanceSection } from './AppearanceSection';
 import { LyricsSourceSection } from './LyricsSourceSection';
 import { PlaybackSection } from './PlaybackSection';
 import { TranslationSection } from './TranslationSection';
+import { useOverlayPlacement } from './useOverlayPlacement';
 
 export function SettingsScreen({ route }: ScreenProps<'Settings'>): ReactElement {
-  const { setDocked } = useApp().controllers.overlay;
   const isOpenedOnSource = route.params?.section === 'lyrics-source';
-  const [isEditingSource, setIsEditingSource] = useState(isOpenedOnSource);
-  const isActivityVisible = useAppStore('device', (device) => device.isActivityVisible);
+  const { overlayBottom, dockOverlay } = useOverlayPlacement(!isOpenedOnSource);
   const scrollView = useRef<ScrollView>(null);
   const sourceSectionY = useRef<number | null>(null);
-
-  // The overlay would cover the address field.
-  useEffect(() => {
-    if (isEditingSource && isActivityVisible) setDocked(true);
-  }, [isEditingSource, isActivityVisible, setDocked]);
 
   function scrollToSourceSection(animated: boolean): void {
     scrollView.current?.scrollTo({ y: sourceSectionY.current ?? 0, animated });
@@ -39,14 +31,14 @@ export function SettingsScreen({ route }: ScreenProps<'Settings'>): ReactElement
   return (
     <Screen title="Settings">
       <ScreenScrollView ref={scrollView}>
-        <AppearancePreview />
+        <AppearancePreview overlayBottom={overlayBottom} />
         <AppearanceSection />
         <PlaybackSection />
         <TranslationSection />
         <View onLayout={handleSourceSectionLayout} style={styles.section}>
           <LyricsSourceSection
             onFocus={() => {
-              setIsEditingSource(true);
+              dockOverlay();
               scrollToSourceSection(true);
             }}
           />
