@@ -45,7 +45,7 @@ export function CandidateMetadata({
 }
 
 const styles = StyleSheet.create({
-  singleLine: { flexDirection: 'row' },
+  singleLine: { flexDirection: 'row', alignItems: 'baseline' },
   stacked: { alignItems: 'flex-start' },
   artist: { flexShrink: 1, maxWidth: '100%' },
   duration: { flexShrink: 0 },

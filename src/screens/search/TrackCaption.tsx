@@ -28,7 +28,7 @@ export function TrackCaption({ track }: { track: Track }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  caption: { flexDirection: 'row' },
+  caption: { flexDirection: 'row', alignItems: 'baseline' },
   title: { flexShrink: 1, fontWeight: '700' },
   playback: { flexShrink: 0, maxWidth: '60%' },
 });
