@@ -18,6 +18,7 @@
     align-self: center;
     width: min(100%, 334px);
     min-height: 0;
+    margin-top: auto;
     aspect-ratio: 1;
     overflow: hidden;
     border-radius: 12px;
