@@ -1,13 +1,16 @@
 interface Subscribable {
-  subscribe: (listener: () => void) => unknown;
+  subscribe: (listener: () => void) => () => void;
 }
 
-/** Calls `listener` each time a change in one of `stores` changes the result of `getValue`. */
+/**
+ * Calls `listener` each time a change in one of `stores` changes the result of `getValue`.
+ * Returns a function that unsubscribes.
+ */
 export function subscribeToValue<Value>(
   stores: Subscribable[],
   getValue: () => Value,
   listener: (value: Value) => void,
-): void {
+): () => void {
   let lastValue = getValue();
   function notifyOnChange(): void {
     const value = getValue();
@@ -15,5 +18,8 @@ export function subscribeToValue<Value>(
     lastValue = value;
     listener(value);
   }
-  for (const store of stores) store.subscribe(notifyOnChange);
+  const unsubscribers = stores.map((store) => store.subscribe(notifyOnChange));
+  return () => {
+    for (const unsubscribe of unsubscribers) unsubscribe();
+  };
 }

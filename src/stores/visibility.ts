@@ -20,10 +20,14 @@ export function subscribeToVisibility(
   );
 }
 
-/** Calls `listener` each time the Activity starts or stops. */
+/** Calls `listener` each time the Activity starts or stops. Returns a function that unsubscribes. */
 export function subscribeToActivityVisibility(
   stores: Stores,
   listener: (isActivityVisible: boolean) => void,
-): void {
-  subscribeToValue([stores.device], () => stores.device.getState().isActivityVisible, listener);
+): () => void {
+  return subscribeToValue(
+    [stores.device],
+    () => stores.device.getState().isActivityVisible,
+    listener,
+  );
 }

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { AddressOutcome } from '@/controllers/controllerTypes';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
+import { subscribeToActivityVisibility } from '@/stores/visibility';
 
 export type AddressCheck = AddressOutcome | { status: 'untested' | 'testing' };
 
@@ -42,8 +43,8 @@ export function useAddressForm(): AddressForm {
   const saveOnLeave = useEffectEvent(saveAddress);
   useEffect(
     () =>
-      stores.device.subscribe((device, previousDevice) => {
-        if (previousDevice.isActivityVisible && !device.isActivityVisible) saveOnLeave();
+      subscribeToActivityVisibility(stores, (isActivityVisible) => {
+        if (!isActivityVisible) saveOnLeave();
       }),
     [stores],
   );
