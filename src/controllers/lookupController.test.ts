@@ -56,7 +56,7 @@ describe('requests', () => {
     const testApp = await startWithOverlay({ state: 'paused' });
     await advanceTime(5000);
     await updateSession(testApp, { state: 'playing' });
-    expect(countRequests(testApp)).toBe(1);
+    expect([countRequests(testApp), getLookupStatus(testApp)]).toEqual([1, 'found']);
   });
 
   it('sends one for ten tracks skipped in 2 s', async () => {

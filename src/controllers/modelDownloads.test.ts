@@ -18,6 +18,7 @@ describe('model statuses', () => {
   it('does not list the models at startup', async () => {
     const listDownloadedModels = jest.fn();
     await startTestApp({
+      settings: { isTranslationEnabled: true },
       prepare: ({ translator }) => {
         translator.listDownloadedModels = listDownloadedModels;
       },
