@@ -72,10 +72,13 @@ it('keeps the lyrics on screen when the player corrects the duration by a second
   expect(getLookupStatus(testApp)).toBe('found');
 });
 
-describe('the entry stored without a duration', () => {
-  async function listStoredDurations(testApp, lateDurationMs) {
-    await updateSession(testApp, { durationMs: lateDurationMs });
+describe('the entry stored before the final duration', () => {
+  async function reportDuration(testApp, durationMs) {
+    await updateSession(testApp, { durationMs });
     await advanceTime(500);
+  }
+
+  async function listStoredDurations(testApp) {
     testApp.app.controllers.library.loadLibrary();
     await advanceTime();
     return testApp.app.stores.library.getState().summaries.map(({ track }) => track.durationMs);
@@ -89,35 +92,41 @@ describe('the entry stored without a duration', () => {
 
   it('is replaced by the result for the duration', async () => {
     const testApp = await startWithProvisionalEntry();
-    expect(await listStoredDurations(testApp, 201_000)).toEqual([201_000]);
+    await reportDuration(testApp, 201_000);
+    expect(await listStoredDurations(testApp)).toEqual([201_000]);
   });
 
   it('is replaced by the cached entry for the duration', async () => {
     const library = [{ track: buildTrack(), entry: buildEntry() }];
     const testApp = await startWithProvisionalEntry({ library });
-    expect(await listStoredDurations(testApp, 201_000)).toEqual([201_000]);
+    await reportDuration(testApp, 201_000);
+    expect(await listStoredDurations(testApp)).toEqual([201_000]);
   });
 
   it('is deleted when the duration rules it out', async () => {
     const testApp = await startWithProvisionalEntry();
-    expect(await listStoredDurations(testApp, 250_000)).toEqual([]);
+    await reportDuration(testApp, 250_000);
+    expect(await listStoredDurations(testApp)).toEqual([]);
   });
 
   it('stays while the source cannot be asked', async () => {
     const testApp = await startWithProvisionalEntry();
     testApp.fakes.device.setNetwork('none');
-    expect(await listStoredDurations(testApp, 201_000)).toEqual([null]);
+    await reportDuration(testApp, 201_000);
+    expect(await listStoredDurations(testApp)).toEqual([null]);
   });
 
   it('stays when it is a manual match', async () => {
     const library = [{ track: buildTrack(), entry: buildEntry({ manualMatch: true }) }];
     const testApp = await startWithProvisionalEntry({ library });
     await chooseResult(testApp);
-    expect(await listStoredDurations(testApp, 201_000)).toContain(null);
+    await reportDuration(testApp, 201_000);
+    expect(await listStoredDurations(testApp)).toContain(null);
   });
 
-  it('is the only kind that a new duration deletes', async () => {
+  it('stays when it was stored with a duration', async () => {
     const testApp = await startWithLyrics();
-    expect(await listStoredDurations(testApp, 202_000)).toEqual([202_000, 201_000]);
+    await reportDuration(testApp, 202_000);
+    expect(await listStoredDurations(testApp)).toEqual([202_000, 201_000]);
   });
 });

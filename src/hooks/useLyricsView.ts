@@ -1,8 +1,8 @@
 import type { LyricsEntry } from '@/core/model';
-import { useAppStore } from './useAppStore';
-import { useLyricsNotice, type LyricsNotice } from './useLyricsNotice';
 import { selectEntry } from '@/stores/lyricsStore';
 import { selectIsPositionUnknown } from '@/stores/playbackStore';
+import { useAppStore } from './useAppStore';
+import { useLyricsNotice, type LyricsNotice } from './useLyricsNotice';
 
 export type LyricsView =
   | { kind: 'notice'; notice: LyricsNotice }

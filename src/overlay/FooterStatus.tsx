@@ -6,12 +6,12 @@ import { AppText } from '@/components/ui/AppText';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
 import type { LyricsView } from '@/hooks/useLyricsView';
+import { selectIsOffline } from '@/stores/selectIsOffline';
 import type { LyricsTranslation } from '@/stores/translationStore';
 import { opacities, sizes } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { ControlGroup } from './ControlGroup';
 import { MAX_FONT_SCALE } from './overlayMetrics';
-import { selectIsOffline } from '@/stores/selectIsOffline';
 
 const OFFLINE_TEXT = 'Offline-cached';
 const ICON_SIZE = 14;

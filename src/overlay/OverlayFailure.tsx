@@ -12,7 +12,7 @@ export function OverlayFailure({ onRetry }: { onRetry: () => void }): ReactEleme
   const { colors } = useTheme();
   const { expandOverlay, closeOverlay } = useApp().controllers.overlay;
 
-  // The pill lacks the height for the buttons, and a locked one takes no touches.
+  // The pill lacks the height for the buttons, and a locked window takes no touches.
   useEffect(expandOverlay, [expandOverlay]);
 
   return (

@@ -11,8 +11,11 @@ async function buyFromOverlay() {
   return testApp;
 }
 
-function expectRollerOverPlayer({ fakes }: TestApp) {
+function switchToPlayer({ fakes }: TestApp) {
   act(() => fakes.device.setState({ isActivityVisible: false }));
+}
+
+function expectRoller() {
   const overlay = screen.getByTestId('overlay');
   const activeRow = within(overlay).getByRole('button', { name: 'Second line', selected: true });
   expect(within(activeRow).getByText('Second line')).toHaveStyle({
@@ -30,8 +33,9 @@ it('acceptance 9: a purchase shows the roller with a centred line and faded edge
   const testApp = await buyFromOverlay();
 
   await pressControl('Done');
+  switchToPlayer(testApp);
 
-  expectRollerOverPlayer(testApp);
+  expectRoller();
 });
 
 it('acceptance 9: Restore unlocks the roller after a reinstall', async () => {
@@ -43,6 +47,7 @@ it('acceptance 9: Restore unlocks the roller after a reinstall', async () => {
   await pressControl('Restore purchase');
   await pressControl('Show the roller');
   await advanceTime(1000);
+  switchToPlayer(testApp);
 
-  expectRollerOverPlayer(testApp);
+  expectRoller();
 });

@@ -177,7 +177,7 @@ it('removes a banner when its permission is granted', async () => {
   expect(screen.queryByText(/^Allow/)).toBeNull();
 });
 
-it('does not take a poll for a return from the settings page', async () => {
+it('shows no restricted-settings help when a poll follows Grant', async () => {
   const { fakes } = await renderHome({ permissions: { overlay: false } });
   fakes.permissions.openSettingsPage = () => Promise.resolve();
   await pressControl('Not now');

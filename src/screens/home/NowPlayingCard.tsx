@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { RadialBackdrop } from '@/components/ui/RadialBackdrop';
 import { Card } from '@/components/ui/Card';
+import { RadialBackdrop } from '@/components/ui/RadialBackdrop';
 import { StateView } from '@/components/ui/StateView';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLyricsNotice } from '@/hooks/useLyricsNotice';

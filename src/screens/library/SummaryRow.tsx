@@ -14,7 +14,7 @@ import { SwipeToDelete, type SwipeableRef } from './SwipeToDelete';
 
 const COVER_SIZE = 44;
 // In a narrower window, or beside a longer date, the badge moves under the date so that the title
-// keeps its room. The width is in dp at normal font scale.
+// keeps its width. MIN_INLINE_WIDTH is in dp at normal font scale.
 const MIN_INLINE_WIDTH = 384;
 const MAX_INLINE_DAY_LENGTH = 7;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RollerPreview } from '@/components/lyrics/RollerPreview';
-import { RadialBackdrop } from '@/components/ui/RadialBackdrop';
 import { Card } from '@/components/ui/Card';
+import { RadialBackdrop } from '@/components/ui/RadialBackdrop';
 import { Screen } from '@/components/ui/Screen';
 import { useScreenContentStyle } from '@/components/ui/useScreenContentStyle';
 import { useApp } from '@/hooks/useApp';

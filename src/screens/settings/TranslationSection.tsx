@@ -13,12 +13,12 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { LANGUAGES } from '@/core/languages';
 import { useApp } from '@/hooks/useApp';
 import { useAppStore } from '@/hooks/useAppStore';
-import { GoogleAttribution } from './GoogleAttribution';
 import { MODEL_STATUS_LABELS } from '@/screens/language/modelStatusLabels';
 import { useModelStatuses } from '@/screens/language/useModelStatuses';
 import { selectIsOffline } from '@/stores/selectIsOffline';
 import type { ModelStatus } from '@/stores/translationStore';
 import { useTheme } from '@/theme/useTheme';
+import { GoogleAttribution } from './GoogleAttribution';
 
 function formatModelStatus(status: ModelStatus, isOffline: boolean): string {
   return status === 'failed' && isOffline ? "You're offline" : MODEL_STATUS_LABELS[status];
